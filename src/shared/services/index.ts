@@ -1,0 +1,7 @@
+import { createRequiredContext } from '../createRequiredContext';
+import type { PlatformServices } from './PlatformServices';
+
+export type * from './PlatformServices';
+
+export const [ServicesContext, useServices] =
+  createRequiredContext<PlatformServices>('ServicesContext');
