@@ -1,0 +1,54 @@
+const CURRENCY_FORMAT = new Intl.NumberFormat('en-US', {
+  style: 'currency',
+  currency: 'USD',
+  minimumFractionDigits: 0,
+  maximumFractionDigits: 0,
+});
+
+export function formatMoney(amount: number): string {
+  return CURRENCY_FORMAT.format(amount);
+}
+
+/** Formats 456_200 as `$456k` and 1_254_000 as `$1.25M`. */
+export function formatCompactMoney(amount: number): string {
+  const thousands = Math.round(amount / 1000);
+  if (thousands >= 1000) {
+    return `$${Math.round(amount / 10_000) / 100}M`;
+  }
+  return thousands >= 10 ? `$${thousands}k` : formatMoney(amount);
+}
+
+export function formatMoneyRange(low: number, high: number): string {
+  return low === high
+    ? formatMoney(low)
+    : `${formatMoney(low)} – ${formatMoney(high)}`;
+}
+
+const CURRENCY_AFFIXES = /^(?:US\s*\$|USD|\$)\s*|\s*(?:USD|dollars?|\$)$/gi;
+const DOLLARS_AND_CENTS = /^(?:\d*|[1-9]\d{0,2}(?:[,\s]\d{3})+)(?:\.\d{0,2})?$/;
+const THOUSANDS_SUFFIX = /\s*k$/i;
+
+/**
+ * Returns the unrounded dollars in text such as `1200`, `$1,200.50` or `12k`.
+ * Returns null for anything else, including the ambiguous `5,99` and `1.234`.
+ */
+export function parseMoney(text: string): number | null {
+  const quantity = text.trim().replace(CURRENCY_AFFIXES, '');
+  const digits = quantity.replace(THOUSANDS_SUFFIX, '');
+  if (!/\d/.test(digits) || !DOLLARS_AND_CENTS.test(digits)) {
+    return null;
+  }
+  const amount = Number(digits.replace(/[,\s]/g, ''));
+  return THOUSANDS_SUFFIX.test(quantity) ? Math.round(amount * 1000) : amount;
+}
+
+/** Returns the whole dollars that are stored for `text`, or null. */
+export function parseWholeDollars(text: string): number | null {
+  const amount = parseMoney(text);
+  return amount === null ? null : Math.round(amount);
+}
+
+/** Returns the initial text of a money field. */
+export function formatMoneyInput(amount: number | null | undefined): string {
+  return typeof amount === 'number' ? formatMoney(amount) : '';
+}

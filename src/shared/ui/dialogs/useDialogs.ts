@@ -1,0 +1,36 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { createRequiredContext } from '../../createRequiredContext';
+import type { Tone } from '../theme';
+
+export interface MenuItem {
+  label: string;
+  icon: LucideIcon;
+  onSelect(): unknown;
+  description?: string;
+  tone?: Tone;
+  /** Omit for an item that is an action and not a choice. */
+  isSelected?: boolean;
+}
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  onConfirm(): unknown;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+/**
+ * `onSelect` and `onConfirm` run after the sheet has closed, so they can open
+ * another sheet or a system picker. An error that they throw becomes a toast.
+ */
+export interface Dialogs {
+  /** `false` items are omitted, which allows `condition && item`. */
+  showMenu(title: string, items: readonly (MenuItem | false)[]): void;
+  showConfirmation(confirmation: Confirmation): void;
+  showToast(message: string): void;
+}
+
+export const [DialogsContext, useDialogs] =
+  createRequiredContext<Dialogs>('DialogsContext');

@@ -1,0 +1,26 @@
+export { Badge } from './components/Badge';
+export { Button, IconButton } from './components/Button';
+export { Card, StatCard } from './components/Card';
+export { Chip, ChipGroup, FilterChips } from './components/Chips';
+export { EmptyState, ErrorState } from './components/EmptyState';
+export { Disclaimer, Footnote } from './components/Footnote';
+export { Icon, IconTile, Spinner } from './components/Icon';
+export {
+  getRowPosition,
+  ListRow,
+  type RowPosition,
+} from './components/ListRow';
+export { Logo } from './components/Logo';
+export { Notice } from './components/Notice';
+export { ProgressBar } from './components/ProgressBar';
+export { Section, SectionHeader, SplitRow } from './components/Section';
+export { SegmentedControl } from './components/SegmentedControl';
+export { Sheet } from './components/Sheet';
+export { CardSkeleton, RowsSkeleton } from './components/Skeletons';
+export { Text } from './components/Text';
+export { DialogsProvider } from './dialogs/DialogsProvider';
+export { type MenuItem, useDialogs } from './dialogs/useDialogs';
+export { listOptions, type Option, type Presentation } from './options';
+export { type Tone, TONES, useColors, useIsDarkMode } from './theme';
+export { type Action, useAction } from './useAction';
+export { useIsNarrowScreen } from './useIsNarrowScreen';
