@@ -63,7 +63,10 @@ export interface ConnectionHandlers {
   onClose(code?: number): void;
 }
 
-/** Neither connection reconnects by itself. Each method returns `close`. */
+/**
+ * Each method returns `close`. Neither connection reconnects after a failure.
+ * An event stream that the server ends normally reopens until it is closed.
+ */
 export interface LiveConnections {
   openSocket(
     url: string,
