@@ -1,0 +1,47 @@
+"""Normalizes English text, so that a catalog term matches its inflected forms."""
+
+import re
+import tomllib
+from functools import lru_cache
+from pathlib import Path
+from typing import Any
+
+import snowballstemmer
+from pydantic import BaseModel
+
+DATA_DIRECTORY = Path(__file__).parent / "data"
+
+TOKEN_PATTERN = re.compile(r"[a-z0-9]+|[.;:,]")
+NEGATION_PATTERN = re.compile(r"\b(?:\w+n['\u2019]t|(?:fail(?:s|ed)?|unable) to|no longer)\b")
+
+
+class Language(BaseModel):
+    """The word lists of language.toml, where each is described."""
+
+    filler_words: frozenset[str]
+    location_prepositions: frozenset[str]
+    identifier_words: frozenset[str]
+    measure_words: frozenset[str]
+    count_words: dict[str, int]
+    stem_overrides: dict[str, str]
+    units: dict[str, list[str]]
+
+
+def read_toml(path: Path) -> dict[str, Any]:
+    return tomllib.loads(path.read_text(encoding="utf-8"))
+
+
+LANGUAGE = Language.model_validate(read_toml(DATA_DIRECTORY / "language.toml"))
+
+
+def tokenize_text(text: str) -> list[str]:
+    """Return the stems of `text`, with punctuation kept so that no term spans two clauses."""
+    normalized_text = NEGATION_PATTERN.sub("not", text.lower().replace("a/c", "ac"))
+    words = TOKEN_PATTERN.findall(normalized_text)
+    return [stem_word(word) for word in words if word not in LANGUAGE.filler_words]
+
+
+@lru_cache(maxsize=20_000)
+def stem_word(word: str) -> str:
+    # A stemmer instance is stateful, so sharing one between threads is unsafe.
+    return LANGUAGE.stem_overrides.get(word) or snowballstemmer.stemmer("english").stemWord(word)
