@@ -1,0 +1,1 @@
+"""Report pages to findings, without an AI model. `pipeline` lists the stages."""

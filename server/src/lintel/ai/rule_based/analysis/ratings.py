@@ -1,0 +1,28 @@
+"""The inspector's ratings: short labels such as "Safety hazard" or "Repair or replace"."""
+
+from lintel.ai.rule_based.analysis.vocabulary import VOCABULARY, compile_phrases, split_words
+from lintel.ai.schemas import Priority
+
+_RATINGS = {
+    Priority(name): compile_phrases(phrases) for name, phrases in VOCABULARY["ratings"].items()
+}
+_RATING_WORDS = {
+    word
+    for phrases in (*VOCABULARY["ratings"].values(), VOCABULARY["finding_headings"])
+    for phrase in phrases
+    for word in split_words(phrase)
+}
+_FILLER_WORDS = set(VOCABULARY["rating_fillers"])
+
+
+def is_rating(text: str) -> bool:
+    """Return whether `text` is only a rating: "Safety issue" is, and "Safety glass" is not."""
+    words = {word for word in split_words(text) if word.isalpha()} - _FILLER_WORDS
+    return bool(words) and words <= _RATING_WORDS
+
+
+def parse_rating(text: str) -> Priority | None:
+    """Return the most urgent priority that the rating `text` names."""
+    if not is_rating(text):
+        return None
+    return next((priority for priority, pattern in _RATINGS.items() if pattern.search(text)), None)
