@@ -1,5 +1,8 @@
-"""The repair catalog, and the matcher that finds the repair that a text describes."""
+"""The repair catalog, and the matcher that finds the repair that a text describes.
 
-from lintel.ai.catalog.matcher import RepairMatch, match_repair
+The prices in data/trades are model-written 2026 US national estimates for installed work.
+"""
 
-__all__ = ["RepairMatch", "match_repair"]
+from lintel.ai.catalog.matcher import RepairMatch, find_related_repairs, match_repair
+
+__all__ = ["RepairMatch", "find_related_repairs", "match_repair"]

@@ -2,7 +2,7 @@
 
 import math
 from collections import Counter, defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from functools import cache
 from typing import NamedTuple
 
@@ -15,42 +15,63 @@ class Entry(NamedTuple):
     repair: Repair
 
 
+class Span(NamedTuple):
+    term: str
+    start: int
+    end: int
+
+
 class CatalogIndex:
+    """A subject is a term that makes a repair a candidate: a phrase or a component."""
+
     def __init__(self, catalogs: Sequence[TradeCatalog]) -> None:
         self.catalogs = {catalog.trade: catalog for catalog in catalogs}
         self.entries = [
             Entry(catalog, repair) for catalog in catalogs for repair in catalog.repairs
         ]
-        subject_sets = [repair.phrases | repair.components for _, repair in self.entries]
-        self.subject_specificity = compute_specificity(subject_sets)
-        self.defect_specificity = compute_specificity(
-            [repair.defects for _, repair in self.entries]
-        )
-
+        self.specificity = compute_specificity([repair for _, repair in self.entries])
+        self.trades_by_professional = {
+            term: catalog.trade for catalog in catalogs for term in catalog.professionals
+        }
         self.entry_indexes_by_subject: dict[str, list[int]] = defaultdict(list)
-        for entry_index, subjects in enumerate(subject_sets):
-            for subject in subjects:
+        for entry_index, (_, repair) in enumerate(self.entries):
+            for subject in repair.phrases | repair.components:
                 self.entry_indexes_by_subject[subject].append(entry_index)
 
-        self.terms = frozenset(self.subject_specificity).union(
-            self.defect_specificity,
+        self._terms = frozenset(self.specificity).union(
             *(repair.contexts for _, repair in self.entries),
             *(catalog.professionals | catalog.sections for catalog in catalogs),
         )
-        self.term_prefixes = {
+        self._term_prefixes = {
             term.rsplit(" ", split_count)[0]
-            for term in self.terms
+            for term in self._terms
             for split_count in range(term.count(" ") + 1)
         }
 
+    def find_entries(self, subjects: Iterable[str]) -> list[Entry]:
+        """Return the entries that have one of `subjects`, in catalog order."""
+        indexes = {index for term in subjects for index in self.entry_indexes_by_subject[term]}
+        return [self.entries[index] for index in sorted(indexes)]
 
-def compute_specificity(term_sets: Sequence[frozenset[str]]) -> dict[str, float]:
-    """Return each term's inverse document frequency, scaled so that a unique term has 1."""
-    frequencies = Counter(term for terms in term_sets for term in terms)
-    return {
-        term: 1 - math.log(frequency) / math.log(2 * len(term_sets))
-        for term, frequency in frequencies.items()
-    }
+    def find_spans(self, tokens: Sequence[str]) -> Iterator[Span]:
+        """Yield each occurrence of a term in `tokens`, by start and then longest first."""
+        for start, token in enumerate(tokens):
+            spans = []
+            candidate, end = token, start + 1
+            while candidate in self._term_prefixes and end <= len(tokens):
+                if candidate in self._terms:
+                    spans.append(Span(candidate, start, end))
+                end += 1
+                candidate = " ".join(tokens[start:end])
+            yield from reversed(spans)
+
+
+def compute_specificity(repairs: Sequence[Repair]) -> dict[str, float]:
+    """Return each term's inverse document frequency, from 1 if unique to 0.5 if in every repair."""
+    frequencies = Counter(
+        term for repair in repairs for term in repair.phrases | repair.components | repair.defects
+    )
+    return {term: 1 - math.log(count, len(repairs)) / 2 for term, count in frequencies.items()}
 
 
 @cache

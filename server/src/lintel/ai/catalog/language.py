@@ -12,7 +12,9 @@ from pydantic import BaseModel
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
 TOKEN_PATTERN = re.compile(r"[a-z0-9]+|[.;:,]")
-NEGATION_PATTERN = re.compile(r"\b(?:\w+n['\u2019]t|(?:fail(?:s|ed)?|unable) to|no longer)\b")
+NEGATION_PATTERN = re.compile(
+    r"\b(?:(?:not|\w+n['\u2019]t)(?: (?:appear|seem) to)?|(?:fails|failed|unable) to|no longer)\b"
+)
 
 
 class Language(BaseModel):

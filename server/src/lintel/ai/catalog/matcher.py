@@ -1,14 +1,17 @@
 """Selects the catalog's repair for a finding."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from lintel.ai.catalog.index import CatalogIndex, Entry, load_index
-from lintel.ai.catalog.mentions import Mentions, find_mentions
+from lintel.ai.catalog.index import CatalogIndex, load_index
+from lintel.ai.catalog.mentions import Mentions
+from lintel.ai.catalog.models import Repair
 from lintel.ai.catalog.pricing import compute_price
-from lintel.ai.catalog.scoring import Score, score_entry
+from lintel.ai.catalog.scoring import Candidate, score_candidates
 from lintel.ai.schemas import Priority, Trade
 
+MAX_TEXT_LENGTH = 1500
 MIN_SPECIFIC_SCORE = 0.7
 FULL_CONFIDENCE_SCORE = 2.0
 
@@ -21,60 +24,60 @@ class RepairMatch:
     cost_low: int
     cost_high: int
     explanation: str
-    is_specific: bool
-    """False if no repair matched well, and the fields are the likely trade's general ones."""
     confidence: float
 
+    @property
+    def is_specific(self) -> bool:
+        """False if no repair matched well, so that the fields are the trade's general ones."""
+        return self.confidence > 0
 
-def match_repair(
-    text: str, *, title: str = "", headings: Sequence[str] = (), trade: Trade | None = None
-) -> RepairMatch:
-    """Return the repair that `title` and `text` describe, under the report's `headings`.
 
-    `trade`, or else a trade that `text` recommends, overrides the catalog's.
-    """
+def match_repair(text: str, *, title: str = "", headings: Sequence[str] = ()) -> RepairMatch:
+    """Return the repair that `title` and `text` describe, under the report's `headings`."""
     index = load_index()
-    full_text = f"{title}. {text}" if title and not text.startswith(title) else text
-    mentions = find_mentions(index, full_text, headings)
-    score, (catalog, repair) = find_best_entry(index, mentions)
-    trade = trade or select_trade(index, mentions, catalog.trade)
-    is_specific = score.has_defect and score.value >= MIN_SPECIFIC_SCORE
-    if not is_specific:
-        repair = index.catalogs[trade].general_repair
-    price = compute_price(repair, full_text)
+    full_text = (text if text.startswith(title) else f"{title}. {text}")[:MAX_TEXT_LENGTH]
+    mentions = Mentions(index, full_text, headings)
+    candidates = score_candidates(index, mentions)
+    best = max(candidates, key=lambda item: (item.has_defect, item.score), default=None)
+    if best and best.has_defect and best.score >= MIN_SPECIFIC_SCORE:
+        trade = select_trade(mentions, default_trade=best.trade)
+        return build_match(best.repair, trade, full_text, score=best.score)
+    trade = select_trade(mentions, default_trade=infer_trade(index, mentions, candidates))
+    return build_match(index.catalogs[trade].general_repair, trade, full_text, score=0)
+
+
+def find_related_repairs(text: str, *, limit: int) -> list[RepairMatch]:
+    """Return up to `limit` distinct repairs that the sentences of `text` describe, best first."""
+    matches = sorted(map(match_repair, text.split(". ")), key=lambda match: -match.confidence)
+    matches_by_title = {match.title: match for match in matches if match.is_specific}
+    return list(matches_by_title.values())[:limit]
+
+
+def select_trade(mentions: Mentions, *, default_trade: Trade) -> Trade:
+    """Return `default_trade`, unless the inspector recommends only others."""
+    trades = mentions.recommended_trades
+    return trades[0] if trades and default_trade not in trades else default_trade
+
+
+def infer_trade(index: CatalogIndex, mentions: Mentions, candidates: list[Candidate]) -> Trade:
+    """Return the trade that the headings and the mentioned components point to most."""
+    scores: dict[Trade, float] = defaultdict(float)
+    for candidate in candidates:
+        scores[candidate.trade] += candidate.score
+    for trade, catalog in index.catalogs.items():
+        if catalog.sections & mentions.heading_terms:
+            scores[trade] += MIN_SPECIFIC_SCORE
+    return max(scores, key=lambda trade: scores[trade], default=Trade.HANDYMAN)
+
+
+def build_match(repair: Repair, trade: Trade, text: str, *, score: float) -> RepairMatch:
+    price = compute_price(repair, text)
     return RepairMatch(
         title=repair.title,
         trade=trade,
         priority=repair.priority,
         cost_low=price.cost_low,
         cost_high=price.cost_high,
-        explanation=f"{repair.explanation} {price.assumption}",
-        is_specific=is_specific,
-        confidence=min(1.0, score.value / FULL_CONFIDENCE_SCORE),
+        explanation=f"{repair.explanation} The range assumes {price.assumption}.",
+        confidence=min(1.0, score / FULL_CONFIDENCE_SCORE),
     )
-
-
-def find_best_entry(index: CatalogIndex, mentions: Mentions) -> tuple[Score, Entry]:
-    entry_indexes = {i for term in mentions.subjects for i in index.entry_indexes_by_subject[term]}
-    entries = [index.entries[entry_index] for entry_index in sorted(entry_indexes)]
-    catalog = next(
-        (c for c in index.catalogs.values() if not c.sections.isdisjoint(mentions.heading_terms)),
-        index.catalogs[Trade.HANDYMAN],
-    )
-    return max(
-        ((score_entry(index, entry, mentions), entry) for entry in entries),
-        key=lambda pair: pair[0],
-        default=(Score(0.0, False), Entry(catalog, catalog.general_repair)),
-    )
-
-
-def select_trade(index: CatalogIndex, mentions: Mentions, default_trade: Trade) -> Trade:
-    """Return a trade that the inspector recommends, preferring `default_trade`."""
-    recommended_trades = [
-        trade
-        for trade, catalog in index.catalogs.items()
-        if not catalog.professionals.isdisjoint(mentions.text_terms)
-    ]
-    if not recommended_trades or default_trade in recommended_trades:
-        return default_trade
-    return recommended_trades[0]

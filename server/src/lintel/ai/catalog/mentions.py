@@ -1,26 +1,21 @@
 """Finds the catalog's terms in a finding and weights each by its prominence."""
 
-from collections.abc import Iterator, Sequence
-from dataclasses import dataclass, field
+from collections import defaultdict
+from collections.abc import Sequence
 from typing import NamedTuple
 
 from lintel.ai.catalog.index import CatalogIndex
 from lintel.ai.catalog.language import LANGUAGE, stem_word, tokenize_text
+from lintel.ai.schemas import Trade
 
 # Inspectors state the defect first. Consequences and advice follow, and name other components.
 HALF_WEIGHT_POSITION = 25
-MAX_TEXT_LENGTH = 1500
-HEADING_WEIGHT = 0.55
-LOCATION_WEIGHT = 0.6
-NESTED_TERM_WEIGHT = 0.35
+HEADING_WEIGHT = 0.65
+LOCATION_WEIGHT = 0.65
+# For a term inside a longer one, such as "door" in "garage door".
+NESTED_TERM_WEIGHT = 0.5
 
 LOCATION_STEMS = frozenset(map(stem_word, LANGUAGE.location_prepositions))
-
-
-class Span(NamedTuple):
-    term: str
-    start: int
-    end: int
 
 
 class Mention(NamedTuple):
@@ -28,53 +23,42 @@ class Mention(NamedTuple):
     position: int
 
 
-@dataclass
 class Mentions:
-    """The most prominent mention of each term, by the term's role."""
+    def __init__(self, index: CatalogIndex, text: str, headings: Sequence[str]) -> None:
+        self.subjects: dict[str, Mention] = {}
+        self.positions: dict[str, list[int]] = defaultdict(list)
+        self.heading_terms: set[str] = set()
+        self.recommended_trades: list[Trade] = []
+        self._index = index
+        self._add_text(tokenize_text(text))
+        self._add_headings(tokenize_text(". ".join(headings)))
+        self.terms = self.heading_terms.union(self.positions)
 
-    subjects: dict[str, Mention] = field(default_factory=dict)
-    defects: dict[str, Mention] = field(default_factory=dict)
-    text_terms: set[str] = field(default_factory=set)
-    heading_terms: set[str] = field(default_factory=set)
+    def _add_text(self, tokens: list[str]) -> None:
+        subject_end = professional_end = 0
+        for term, start, end in self._index.find_spans(tokens):
+            if term in self._index.trades_by_professional:
+                self.recommended_trades.append(self._index.trades_by_professional[term])
+                professional_end = end
+            if end <= professional_end:
+                continue
+            self.positions[term].append(start)
+            if term in self._index.entry_indexes_by_subject:
+                weight = HALF_WEIGHT_POSITION / (HALF_WEIGHT_POSITION + start)
+                if end <= subject_end:
+                    weight *= NESTED_TERM_WEIGHT
+                if start > 0 and tokens[start - 1] in LOCATION_STEMS:
+                    weight *= LOCATION_WEIGHT
+                subject_end = max(subject_end, end)
+                self._add_subject(term, Mention(weight, start))
 
+    def _add_headings(self, tokens: list[str]) -> None:
+        subject_end = 0
+        for term, _, end in self._index.find_spans(tokens):
+            self.heading_terms.add(term)
+            if term in self._index.entry_indexes_by_subject and end > subject_end:
+                subject_end = end
+                self._add_subject(term, Mention(HEADING_WEIGHT, position=0))
 
-def find_mentions(index: CatalogIndex, text: str, headings: Sequence[str]) -> Mentions:
-    mentions = Mentions()
-    tokens = tokenize_text(text[:MAX_TEXT_LENGTH])
-    subject_end = 0
-    for term, start, end in find_spans(index, tokens):
-        mentions.text_terms.add(term)
-        weight = HALF_WEIGHT_POSITION / (HALF_WEIGHT_POSITION + start)
-        if term in index.defect_specificity:
-            mentions.defects.setdefault(term, Mention(weight, start))
-        if term in index.subject_specificity:
-            if end <= subject_end:
-                weight *= NESTED_TERM_WEIGHT
-            if start > 0 and tokens[start - 1] in LOCATION_STEMS:
-                weight *= LOCATION_WEIGHT
-            subject_end = max(subject_end, end)
-            add_subject(mentions, term, Mention(weight, start))
-    subject_end = 0
-    for term, _, end in find_spans(index, tokenize_text(". ".join(headings))):
-        mentions.heading_terms.add(term)
-        if term in index.subject_specificity and end > subject_end:
-            subject_end = end
-            add_subject(mentions, term, Mention(HEADING_WEIGHT, 0))
-    return mentions
-
-
-def add_subject(mentions: Mentions, term: str, mention: Mention) -> None:
-    mentions.subjects[term] = max(mention, mentions.subjects.get(term, mention))
-
-
-def find_spans(index: CatalogIndex, tokens: Sequence[str]) -> Iterator[Span]:
-    """Yield each occurrence of a term by ascending start, the longest first."""
-    for start, token in enumerate(tokens):
-        spans = []
-        candidate, end = token, start + 1
-        while candidate in index.term_prefixes and end <= len(tokens):
-            if candidate in index.terms:
-                spans.append(Span(candidate, start, end))
-            end += 1
-            candidate = " ".join(tokens[start:end])
-        yield from reversed(spans)
+    def _add_subject(self, term: str, mention: Mention) -> None:
+        self.subjects[term] = max(mention, self.subjects.get(term, mention))

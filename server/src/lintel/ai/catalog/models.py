@@ -36,9 +36,9 @@ class Repair(CostRange):
     title: Title
     priority: Priority
     explanation: str
-    assumption: str | None = None
+    assumption: str = ""
     """The scope that a per-job range covers. It completes "The range assumes ..."."""
-    unit: str | None = None
+    unit: str = ""
     """The item that a per-item range covers: a key of `units` in language.toml."""
     default_count: int = 1
     phrases: Terms = frozenset()
@@ -49,7 +49,7 @@ class Repair(CostRange):
 
     @model_validator(mode="after")
     def validate_pricing_basis(self) -> Self:
-        if (self.assumption is None) == (self.unit is None):
+        if bool(self.assumption) == bool(self.unit):
             raise ValueError(f"repair {self.title!r} needs exactly one of assumption and unit")
         return self
 

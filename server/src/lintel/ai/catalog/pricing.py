@@ -8,10 +8,10 @@ from lintel.ai.catalog.models import Repair
 
 MAX_COUNT = 40
 MAX_MODIFIER_COUNT = 3
-COUNTS_BY_WORD = LANGUAGE.count_words | {str(count): count for count in range(2, MAX_COUNT + 1)}
+COUNTS_BY_NUMERAL = {str(count): count for count in range(2, MAX_COUNT + 1)}
 
 # Punctuation stays attached to a number, so "4.2", "#2", "3)" and "two-prong" are not counts.
-WORD_PATTERN = re.compile(r"[a-z]+(?:-[a-z]+)*|\S*\d\S*|[.,;:]")
+WORD_PATTERN = re.compile(r"\S*\d\S*|[a-z]+(?:-[a-z]+)*|[.,;:]")
 
 
 class Price(NamedTuple):
@@ -21,26 +21,37 @@ class Price(NamedTuple):
 
 
 def compute_price(repair: Repair, text: str) -> Price:
-    if repair.unit is None:
-        return Price(repair.cost_low, repair.cost_high, f"The range assumes {repair.assumption}.")
+    if not repair.unit:
+        return Price(repair.cost_low, repair.cost_high, repair.assumption)
     plural_nouns = LANGUAGE.units[repair.unit]
     count = find_count(text, plural_nouns) or repair.default_count
-    quantity = f"one {repair.unit}" if count == 1 else f"{count} {plural_nouns[0]}"
-    return Price(
-        repair.cost_low * count, repair.cost_high * count, f"The range assumes {quantity}."
-    )
+    assumption = f"one {repair.unit}" if count == 1 else f"{count} {plural_nouns[0]}"
+    return Price(repair.cost_low * count, repair.cost_high * count, assumption)
 
 
 def find_count(text: str, plural_nouns: list[str]) -> int | None:
     """Return the first count of one of `plural_nouns`, as in "three cracked windows"."""
     words = WORD_PATTERN.findall(text.lower())
     for index, word in enumerate(words):
-        count = COUNTS_BY_WORD.get(word)
-        if count is None or (index > 0 and words[index - 1] in LANGUAGE.identifier_words):
-            continue
-        for next_word in words[index + 1 : index + 2 + MAX_MODIFIER_COUNT]:
-            if next_word in plural_nouns:
-                return count
-            if next_word in LANGUAGE.measure_words or not next_word[0].isalpha():
-                break
+        count = parse_count(word, previous_word=words[index - 1] if index else None)
+        if count and starts_with_noun(words[index + 1 :], plural_nouns):
+            return count
     return None
+
+
+def parse_count(word: str, *, previous_word: str | None) -> int | None:
+    if previous_word in LANGUAGE.identifier_words:
+        return None
+    # A numeral that starts a finding is its item number.
+    if previous_word and word in COUNTS_BY_NUMERAL:
+        return COUNTS_BY_NUMERAL[word]
+    return LANGUAGE.count_words.get(word)
+
+
+def starts_with_noun(words: list[str], plural_nouns: list[str]) -> bool:
+    for word in words[: MAX_MODIFIER_COUNT + 1]:
+        if word in plural_nouns:
+            return True
+        if word in LANGUAGE.measure_words or not word[0].isalpha():
+            return False
+    return False

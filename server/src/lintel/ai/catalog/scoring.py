@@ -1,67 +1,72 @@
-"""Scores how well a finding's mentions describe one repair."""
+"""Scores how well a finding describes each repair that it mentions."""
 
 from typing import NamedTuple
 
 from lintel.ai.catalog.index import CatalogIndex, Entry
 from lintel.ai.catalog.mentions import Mentions
+from lintel.ai.catalog.models import Repair
+from lintel.ai.schemas import Trade
 
+# A phrase stands for a component and a defect together.
 PHRASE_WEIGHT = 1.9
-SECONDARY_TERM_WEIGHT = 0.25
+SECONDARY_TERM_WEIGHT = 0.2
 HALF_WEIGHT_DISTANCE = 12
+# A repair that accepts any defect must lose to one that lists the defect in question.
+HALF_WEIGHT_DEFECT_COUNT = 250
 CONTEXT_BONUS = 0.2
 SECTION_BONUS = 0.1
-PROFESSIONAL_BONUS = 0.25
-MISSING_DEFECT_WEIGHT = 0.7
+RECOMMENDED_TRADE_BONUS = 0.2
 
 
-class Score(NamedTuple):
-    value: float
+class Candidate(NamedTuple):
+    repair: Repair
+    trade: Trade
+    score: float
     has_defect: bool
 
 
-def score_entry(index: CatalogIndex, entry: Entry, mentions: Mentions) -> Score:
+def score_candidates(index: CatalogIndex, mentions: Mentions) -> list[Candidate]:
+    return [score_entry(index, entry, mentions) for entry in index.find_entries(mentions.subjects)]
+
+
+def score_entry(index: CatalogIndex, entry: Entry, mentions: Mentions) -> Candidate:
     catalog, repair = entry
-    phrase_scores = []
-    component_scores = []
-    positions = []
+    scores = []
+    has_defect = False
     for term, (weight, position) in mentions.subjects.items():
         if term in repair.phrases:
-            phrase_scores.append(PHRASE_WEIGHT * weight)
+            scores.append(weight * index.specificity[term] * PHRASE_WEIGHT)
+            has_defect = True
         elif term in repair.components:
-            component_scores.append(index.subject_specificity[term] * weight)
-            positions.append(position)
-    defect_scores = []
-    if positions:
-        for term in repair.defects.intersection(mentions.defects):
-            weight, position = mentions.defects[term]
-            distance = min([abs(position - other) for other in positions])
-            proximity = HALF_WEIGHT_DISTANCE / (HALF_WEIGHT_DISTANCE + distance)
-            defect_scores.append(index.defect_specificity[term] * proximity)
-    component_score = combine_scores(component_scores)
-    prominence = max(
-        [mentions.subjects[t].weight for t in repair.components.intersection(mentions.subjects)],
-        default=0,
-    )
-    pair_score = (
-        component_score + prominence * combine_scores(defect_scores)
-        if defect_scores
-        else component_score * MISSING_DEFECT_WEIGHT
-    )
-    value = combine_scores([*phrase_scores, pair_score])
-    bonus = 1.0
-    if not (
-        repair.contexts.isdisjoint(mentions.text_terms)
-        and repair.contexts.isdisjoint(mentions.heading_terms)
-    ):
-        bonus += CONTEXT_BONUS
-    if not catalog.sections.isdisjoint(mentions.heading_terms):
-        bonus += SECTION_BONUS
-    if not catalog.professionals.isdisjoint(mentions.text_terms):
-        bonus += PROFESSIONAL_BONUS
-    return Score(value * bonus, bool(phrase_scores or defect_scores))
+            defect_score = score_defects(index, repair, mentions, position)
+            scores.append(weight * (index.specificity[term] + defect_score))
+            has_defect = has_defect or defect_score > 0
+    score = combine_scores(scores) * compute_context_factor(entry, mentions)
+    return Candidate(repair, catalog.trade, score, has_defect)
+
+
+def score_defects(
+    index: CatalogIndex, repair: Repair, mentions: Mentions, component_position: int
+) -> float:
+    scores = []
+    for term in repair.defects.intersection(mentions.positions):
+        distance = min([abs(start - component_position) for start in mentions.positions[term]])
+        scores.append(index.specificity[term] / (1 + distance / HALF_WEIGHT_DISTANCE))
+    return combine_scores(scores) / (1 + len(repair.defects) / HALF_WEIGHT_DEFECT_COUNT)
+
+
+def compute_context_factor(entry: Entry, mentions: Mentions) -> float:
+    factor = 1.0
+    if entry.repair.contexts & mentions.terms:
+        factor += CONTEXT_BONUS
+    if entry.catalog.sections & mentions.heading_terms:
+        factor += SECTION_BONUS
+    if entry.catalog.trade in mentions.recommended_trades:
+        factor += RECOMMENDED_TRADE_BONUS
+    return factor
 
 
 def combine_scores(scores: list[float]) -> float:
-    """Count the best score in full and the others in part, so that length alone never wins."""
+    """Count the best score in full and the others in part, so that a long text has no advantage."""
     best_score = max(scores, default=0.0)
     return best_score + SECONDARY_TERM_WEIGHT * (sum(scores) - best_score)
