@@ -30,6 +30,37 @@ class Box:
     def area(self) -> float:
         return self.width * self.height
 
+    def expand(self, margin: float) -> "Box":
+        return Box(self.left - margin, self.top - margin, self.right + margin, self.bottom + margin)
+
+    def scale(self, factor: float) -> "Box":
+        return Box(self.left * factor, self.top * factor, self.right * factor, self.bottom * factor)
+
+    def clip(self, bounds: "Box") -> "Box":
+        return Box(
+            max(self.left, bounds.left),
+            max(self.top, bounds.top),
+            min(self.right, bounds.right),
+            min(self.bottom, bounds.bottom),
+        )
+
+    def get_horizontal_overlap(self, other: "Box") -> float:
+        """Return the shared width, or the gap between the boxes as a negative number."""
+        return min(self.right, other.right) - max(self.left, other.left)
+
+    def get_vertical_overlap(self, other: "Box") -> float:
+        """Return the shared height, or the gap between the boxes as a negative number."""
+        return min(self.bottom, other.bottom) - max(self.top, other.top)
+
+    def intersects(self, other: "Box") -> bool:
+        return self.get_vertical_overlap(other) > 0 and self.get_horizontal_overlap(other) > 0
+
+    def contains(self, other: "Box") -> bool:
+        return other.clip(self) == other
+
+    def round_edges(self) -> tuple[int, int, int, int]:
+        return round(self.left), round(self.top), round(self.right), round(self.bottom)
+
 
 @dataclass(frozen=True, slots=True)
 class TextLine:
@@ -57,10 +88,35 @@ class Page:
     """True if the page shows text that `lines` lacks, because it is an image or outlines."""
     is_readable: bool = True
     """False if OCR found marks on the page but could not recognize them as text."""
+    rotation_degrees: float = 0
+    """The counterclockwise rotation that makes a scanned page upright. Boxes include it."""
+
+    @property
+    def box(self) -> Box:
+        return Box(0, 0, self.width, self.height)
 
     @property
     def text(self) -> str:
         return "\n".join(line.text for line in self.lines)
+
+
+@dataclass(frozen=True, slots=True)
+class PageCrop:
+    """The part of one page that an evidence image shows."""
+
+    page_number: int
+    rotation_degrees: float
+    box: Box
+    highlights: tuple[Box, ...]
+    masks: tuple[Box, ...]
+    """Neighboring content that reaches into `box`, to be painted over."""
+
+
+@dataclass(frozen=True, slots=True)
+class EvidenceRegion:
+    """Everything needed to render a finding's evidence image without extracting again."""
+
+    crops: tuple[PageCrop, ...]
 
 
 def get_bounding_box(boxes: Iterable[Box]) -> Box:

@@ -4,11 +4,12 @@ from collections.abc import Callable
 from contextlib import closing
 from pathlib import Path
 
-import pypdfium2.raw as pdfium_c
 from pypdfium2 import PdfDocument
 
+from lintel.extraction.graphics import read_graphics
 from lintel.extraction.models import Page
-from lintel.extraction.pdfium import get_display_matrix, open_pdf, transform_rectangle
+from lintel.extraction.pdfium import open_pdf
+from lintel.extraction.reading_order import sort_lines
 from lintel.extraction.text_layer import read_text_lines
 
 ProgressCallback = Callable[[int, int], None]
@@ -30,12 +31,10 @@ def extract_pages(path: Path, on_progress: ProgressCallback = lambda *_: None) -
 
 def _read_page(document: PdfDocument, index: int) -> Page:
     with closing(document[index]) as page:
-        matrix = get_display_matrix(page)
-        images = page.get_objects(filter=[pdfium_c.FPDF_PAGEOBJ_IMAGE])
         return Page(
             number=index + 1,
             width=page.get_width(),
             height=page.get_height(),
-            lines=tuple(read_text_lines(page)),
-            image_boxes=tuple(transform_rectangle(image.get_bounds(), matrix) for image in images),
+            lines=sort_lines(read_text_lines(page)),
+            image_boxes=tuple(read_graphics(page).image_boxes),
         )

@@ -5,11 +5,8 @@ from collections.abc import Iterator
 from contextlib import closing, contextmanager
 from pathlib import Path
 
-import pypdfium2
 from PIL import Image
 from pypdfium2 import PdfDocument, PdfMatrix, PdfPage
-
-from lintel.extraction.models import Box
 
 _PDFIUM_LOCK = threading.Lock()
 
@@ -17,15 +14,20 @@ _PDFIUM_LOCK = threading.Lock()
 @contextmanager
 def open_pdf(path: Path) -> Iterator[PdfDocument]:
     """Open `path` under the process-wide lock. No PDFium object may outlive the block."""
-    with _PDFIUM_LOCK, pypdfium2.PdfDocument(path) as document:
+    with _PDFIUM_LOCK, PdfDocument(path) as document:
         yield document
 
 
-def render_page(page: PdfPage, *, scale: float) -> Image.Image:
-    """Render `page` at `scale` pixels per point into an RGB image that owns its memory."""
-    with closing(page.render(scale=scale)) as bitmap:
-        image: Image.Image = bitmap.to_pil()
-        return image
+def render_page(path: Path, page_number: int, *, long_side: int) -> tuple[Image.Image, float]:
+    """Render a page `long_side` pixels long. Return the RGB image and its pixels per point.
+
+    The document is opened for each page, which releases the lock and PDFium's image cache.
+    """
+    with open_pdf(path) as document:
+        page = document[page_number - 1]
+        scale = long_side / max(page.get_size())
+        with closing(page.render(scale=scale)) as bitmap:
+            return bitmap.to_pil(), scale
 
 
 def get_display_matrix(page: PdfPage) -> PdfMatrix:
@@ -37,7 +39,3 @@ def get_display_matrix(page: PdfPage) -> PdfMatrix:
         180: PdfMatrix(-1, 0, 0, 1, right, -bottom),
         270: PdfMatrix(0, -1, -1, 0, top, right),
     }[page.get_rotation()]
-
-
-def transform_rectangle(rectangle: tuple[float, float, float, float], matrix: PdfMatrix) -> Box:
-    return Box(*matrix.on_rect(*rectangle))

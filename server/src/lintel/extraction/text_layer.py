@@ -1,4 +1,4 @@
-"""Lines of styled text from a PDF page's text layer."""
+"""Lines of styled text from a PDF page's text layer, in the order of its content stream."""
 
 import ctypes
 import math
@@ -11,14 +11,15 @@ from pypdfium2 import PdfMatrix, PdfPage, PdfTextPage
 
 from lintel.extraction.models import Box, Color, TextLine
 from lintel.extraction.pdfium import get_display_matrix
+from lintel.extraction.reading_order import MAX_WORD_GAP_EM
 
-MAX_WORD_GAP_RATIO = 1.5
 MIN_BOLD_WEIGHT = 650
 BOLD_FONT_NAME = re.compile(rb"bold|black|heavy|demi", re.IGNORECASE)
-# PDFium replaces a hyphen that ends a line, and the line break, with this character.
-LINE_END_HYPHEN = "\ufffe"
-ROW = re.compile(f"[^\r\n{LINE_END_HYPHEN}]+{LINE_END_HYPHEN}?")
-WORD = re.compile(r"[^\s\x00-\x1f]+")
+MAX_FONT_NAME_BYTES = 128
+# PDFium replaces a hyphen that ends a line, and the line break, with one of these characters.
+LINE_END_HYPHEN = re.compile("[\x02\ufffe]")
+ROW = re.compile("[^\r\n\x02\ufffe]+[\x02\ufffe]?")
+WORD = re.compile(r"[^\s\x00\x01\x03-\x1f]+")
 
 
 def read_text_lines(page: PdfPage) -> list[TextLine]:
@@ -26,67 +27,92 @@ def read_text_lines(page: PdfPage) -> list[TextLine]:
         return list(_LineReader(text_page, get_display_matrix(page)).read_lines())
 
 
+def _read_characters(text_page: PdfTextPage) -> str:
+    """Return the page's text such that string indexes are PDFium's character indexes."""
+    text: str = text_page.get_text_range()
+    character_count = text_page.count_chars()
+    if len(text) == character_count:
+        return text
+    # The bulk call omits control characters and joins surrogate pairs.
+    return "".join(
+        chr(pdfium_c.FPDFText_GetUnicode(text_page, index)) for index in range(character_count)
+    )
+
+
+def _clean_text(characters: str) -> str:
+    text = LINE_END_HYPHEN.sub("-", " ".join(WORD.findall(characters)))
+    return text.encode("utf-16", "surrogatepass").decode("utf-16", "replace")
+
+
 class _LineReader:
+    """Queries only the characters at word boundaries, since each call into PDFium is costly."""
+
     def __init__(self, text_page: PdfTextPage, display_matrix: PdfMatrix) -> None:
         self._handle = text_page.raw
-        self._text: str = text_page.get_text_range(errors="replace")
-        self._matrix = display_matrix.get()
-        self._rectangle = pdfium_c.FS_RECTF()
+        self._characters = _read_characters(text_page)
+        self._display_matrix = display_matrix
 
     def read_lines(self) -> Iterator[TextLine]:
-        for row in ROW.finditer(self._text):
-            words = [word.span() for word in WORD.finditer(self._text, *row.span())]
-            if not words:
-                continue
-            start, end = words[0]
-            for word_start, word_end in words[1:]:
-                _, top, right, bottom = self._get_edges(end - 1)
-                gap = self._get_edges(word_start)[0] - right
-                if abs(gap) > MAX_WORD_GAP_RATIO * (bottom - top):
-                    yield self._create_line(start, end)
-                    start = word_start
-                end = word_end
-            yield self._create_line(start, end)
+        for row in ROW.finditer(self._characters):
+            if words := [word.span() for word in WORD.finditer(self._characters, *row.span())]:
+                yield from self._split_row(words)
 
-    def _create_line(self, start: int, end: int) -> TextLine:
-        first, last = self._get_edges(start), self._get_edges(end - 1)
-        style = self._get_style(start)
-        text = " ".join(WORD.findall(self._text, start, end)).replace(LINE_END_HYPHEN, "-")
+    def _split_row(self, word_spans: list[tuple[int, int]]) -> Iterator[TextLine]:
+        start, end = word_spans[0]
+        font_size = self._get_font_size(start)
+        before, after = pdfium_c.FS_RECTF(), pdfium_c.FS_RECTF()
+        for word_start, word_end in word_spans[1:]:
+            pdfium_c.FPDFText_GetLooseCharBox(self._handle, end - 1, before)
+            pdfium_c.FPDFText_GetLooseCharBox(self._handle, word_start, after)
+            # On a rotated page the text runs in any of four directions of user space.
+            gap = max(
+                after.left - before.right,
+                before.left - after.right,
+                after.bottom - before.top,
+                before.bottom - after.top,
+            )
+            if gap > MAX_WORD_GAP_EM * font_size:
+                yield self._create_line(start, end, font_size)
+                start, font_size = word_start, self._get_font_size(word_start)
+            end = word_end
+        yield self._create_line(start, end, font_size)
+
+    def _create_line(self, start: int, end: int, font_size: float) -> TextLine:
+        is_bold, color = self._is_bold(start), self._get_color(start)
+        last = end - 1
         return TextLine(
-            text=text,
-            box=Box(
-                min(first[0], last[0]),
-                min(first[1], last[1]),
-                max(first[2], last[2]),
-                max(first[3], last[3]),
-            ),
-            font_size=self._get_font_size(start),
-            is_bold=style[0],
-            color=style[1],
-            has_uniform_style=style == self._get_style(end - 1),
+            text=_clean_text(self._characters[start:end]),
+            box=self._get_box(start, last),
+            font_size=font_size,
+            is_bold=is_bold,
+            color=color,
+            has_uniform_style=is_bold == self._is_bold(last) and color == self._get_color(last),
         )
 
-    def _get_edges(self, index: int) -> tuple[float, float, float, float]:
-        r = self._rectangle
-        pdfium_c.FPDFText_GetLooseCharBox(self._handle, index, r)
-        a, b, c, d, e, f = self._matrix
-        x0, y0 = a * r.left + c * r.top + e, b * r.left + d * r.top + f
-        x1, y1 = a * r.right + c * r.bottom + e, b * r.right + d * r.bottom + f
-        return min(x0, x1), min(y0, y1), max(x0, x1), max(y0, y1)
+    def _get_box(self, first_index: int, last_index: int) -> Box:
+        first, last = pdfium_c.FS_RECTF(), pdfium_c.FS_RECTF()
+        pdfium_c.FPDFText_GetLooseCharBox(self._handle, first_index, first)
+        pdfium_c.FPDFText_GetLooseCharBox(self._handle, last_index, last)
+        transform_point = self._display_matrix.on_point
+        x1, y1 = transform_point(min(first.left, last.left), max(first.top, last.top))
+        x2, y2 = transform_point(max(first.right, last.right), min(first.bottom, last.bottom))
+        return Box(min(x1, x2), min(y1, y2), max(x1, x2), max(y1, y2))
 
     def _get_font_size(self, index: int) -> float:
+        # Many PDF writers set a size of 1 and scale the text with its matrix.
         matrix = pdfium_c.FS_MATRIX()
         pdfium_c.FPDFText_GetMatrix(self._handle, index, matrix)
         size: float = pdfium_c.FPDFText_GetFontSize(self._handle, index)
         return round(abs(size) * math.hypot(matrix.c, matrix.d), 1)
 
-    def _get_style(self, index: int) -> tuple[bool, Color]:
-        name = ctypes.create_string_buffer(128)
-        pdfium_c.FPDFText_GetFontInfo(self._handle, index, name, len(name), None)
-        is_bold = (
-            bool(BOLD_FONT_NAME.search(name.value))
-            or pdfium_c.FPDFText_GetFontWeight(self._handle, index) >= MIN_BOLD_WEIGHT
-        )
-        red, green, blue, alpha = (ctypes.c_uint() for _ in range(4))
+    def _is_bold(self, index: int) -> bool:
+        if pdfium_c.FPDFText_GetFontWeight(self._handle, index) >= MIN_BOLD_WEIGHT:
+            return True
+        font_name = ctypes.create_string_buffer(MAX_FONT_NAME_BYTES)
+        pdfium_c.FPDFText_GetFontInfo(self._handle, index, font_name, len(font_name), None)
+        return BOLD_FONT_NAME.search(font_name.value) is not None
+
+    def _get_color(self, index: int) -> Color:
+        red, green, blue, alpha = ctypes.c_uint(), ctypes.c_uint(), ctypes.c_uint(), ctypes.c_uint()
         pdfium_c.FPDFText_GetFillColor(self._handle, index, red, green, blue, alpha)
-        return is_bold, (red.value, green.value, blue.value)
+        return red.value, green.value, blue.value

@@ -1,0 +1,79 @@
+"""Decodes photos upright, and renders previews of documents."""
+
+import io
+import threading
+from enum import StrEnum, auto
+from pathlib import Path
+
+import filetype
+from PIL import Image, ImageOps
+from pillow_heif import register_heif_opener
+
+from lintel.extraction.errors import FileRejectedError, RejectionReason, check_limit
+from lintel.extraction.pdfium import render_page
+
+MAX_IMAGE_PIXEL_COUNT = 110_000_000
+JPEG_QUALITY = 82
+# Only JPEG can be decoded at a reduced size. Other formats take 4 bytes for each pixel.
+MAX_CONCURRENT_DECODES = 2
+_DECODE_SEMAPHORE = threading.Semaphore(MAX_CONCURRENT_DECODES)
+
+register_heif_opener()
+# `load_upright_image` enforces MAX_IMAGE_PIXEL_COUNT, which is above Pillow's own limit.
+Image.MAX_IMAGE_PIXELS = None
+
+
+class PreviewSize(StrEnum):
+    THUMBNAIL = auto()
+    FULL = auto()
+
+
+PREVIEW_LONG_SIDES = {PreviewSize.THUMBNAIL: 400, PreviewSize.FULL: 2400}
+
+
+def render_preview(path: Path, size: PreviewSize) -> bytes:
+    """Return an upright JPEG of the image, or of the PDF's first page, at `path`."""
+    long_side = PREVIEW_LONG_SIDES[size]
+    if filetype.is_image(path):
+        return encode_jpeg(load_upright_image(path, max_long_side=long_side))
+    image, _ = render_page(path, 1, long_side=long_side)
+    return encode_jpeg(image)
+
+
+def load_upright_image(path: Path, *, max_long_side: int) -> Image.Image:
+    """Decode `path` to RGB, with its EXIF orientation applied. Raises FileRejectedError."""
+    try:
+        with Image.open(path) as image:
+            check_limit(
+                "Image pixel count",
+                image.width * image.height,
+                MAX_IMAGE_PIXEL_COUNT,
+                RejectionReason.IMAGE_TOO_MANY_PIXELS,
+            )
+            with _DECODE_SEMAPHORE:
+                image.thumbnail((max_long_side, max_long_side), reducing_gap=1)
+                return _convert_to_rgb(ImageOps.exif_transpose(image))
+    except (OSError, SyntaxError, ValueError, EOFError, RuntimeError) as error:
+        detail = f"Image decoding failed with {type(error).__name__}"
+        raise FileRejectedError(RejectionReason.FILE_DAMAGED, detail) from error
+
+
+def rotate_image(image: Image.Image, degrees: float) -> Image.Image:
+    """Rotate counterclockwise. Quarter turns swap the sides, and the remaining skew keeps them."""
+    quarter_turn_degrees = round(degrees / 90) * 90
+    return image.rotate(quarter_turn_degrees, expand=True).rotate(
+        degrees - quarter_turn_degrees, Image.Resampling.BILINEAR, fillcolor="white"
+    )
+
+
+def encode_jpeg(image: Image.Image) -> bytes:
+    buffer = io.BytesIO()
+    image.save(buffer, "JPEG", quality=JPEG_QUALITY)
+    return buffer.getvalue()
+
+
+def _convert_to_rgb(image: Image.Image) -> Image.Image:
+    if not image.has_transparency_data:
+        return image.convert("RGB")
+    background = Image.new("RGBA", image.size, "white")
+    return Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")
