@@ -1,0 +1,39 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import RowMapping, func
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from lintel.search import queries
+from lintel.search.schemas import SearchResultKind, SearchResultRead
+from lintel.search.snippets import build_snippet
+from lintel.search.terms import Term, format_tsquery, parse_terms
+
+MAX_RESULTS_PER_KIND = 25
+SELECT_BY_KIND = {
+    SearchResultKind.PROJECT: queries.select_projects,
+    SearchResultKind.EXPENSE: queries.select_expenses,
+    SearchResultKind.FINDING: queries.select_findings,
+    SearchResultKind.DOCUMENT: queries.select_documents,
+}
+
+
+async def search_records(
+    session: AsyncSession, *, query: str, user_id: UUID
+) -> list[SearchResultRead]:
+    terms = parse_terms(query)
+    if not terms:
+        return []
+    tsquery = func.to_tsquery("simple", format_tsquery(terms))
+    results: list[SearchResultRead] = []
+    for kind, select_matches in SELECT_BY_KIND.items():
+        rows = await session.execute(select_matches(tsquery, user_id).limit(MAX_RESULTS_PER_KIND))
+        results.extend(_build_result(kind, row, terms) for row in rows.mappings())
+    return results
+
+
+def _build_result(
+    kind: SearchResultKind, row: RowMapping, terms: Sequence[Term]
+) -> SearchResultRead:
+    snippet = build_snippet([text for text in row["texts"] if text], terms)
+    return SearchResultRead.model_validate({**row, "kind": kind, "snippet": snippet})
