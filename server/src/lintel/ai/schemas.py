@@ -9,7 +9,8 @@ from pydantic.alias_generators import to_camel
 MAX_TITLE_LENGTH = 120
 MAX_COST = 100_000_000
 
-NonEmptyText = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1)]
+# PostgreSQL cannot store NUL, so output that contains it is invalid.
+NonEmptyText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]+$")]
 Title = Annotated[NonEmptyText, StringConstraints(max_length=MAX_TITLE_LENGTH)]
 Cost = Annotated[int, Field(ge=0, le=MAX_COST)]
 
@@ -88,11 +89,6 @@ class FindingDraft(CostRange):
     evidence_page: int = Field(ge=1)
 
 
-class ChatMessage(AiSchema):
-    role: Literal["user", "assistant"]
-    text: str
-
-
 class Approach(CostRange):
     title: Title
     pros: list[NonEmptyText]
@@ -105,9 +101,18 @@ class Proposal(CostRange):
     approaches: list[Approach] = Field(min_length=2, max_length=3)
 
 
+class ChatMessage(AiSchema):
+    role: Literal["user", "assistant"]
+    text: str
+    # Set on the assistant's latest message, so that a model can refine what it proposed.
+    proposal: Proposal | None = None
+
+
 class IdeaReply(AiSchema):
     reply: NonEmptyText
     suggested_replies: list[NonEmptyText] = []
+    # Names the project if the idea is saved without a proposal.
+    idea_title: Title | None = None
     proposal: Proposal | None = None
 
 

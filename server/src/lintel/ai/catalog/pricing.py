@@ -40,10 +40,9 @@ def find_count(text: str, plural_nouns: list[str]) -> int | None:
 
 
 def parse_count(word: str, *, previous_word: str | None) -> int | None:
-    if previous_word in LANGUAGE.identifier_words:
-        return None
-    # A numeral that starts a finding is its item number.
-    if previous_word and word in COUNTS_BY_NUMERAL:
+    # A numeral can also identify something: "5 Exterior doors", "bedroom 2 windows".
+    is_identifier = previous_word is None or previous_word in LANGUAGE.identifier_words
+    if word in COUNTS_BY_NUMERAL and not is_identifier:
         return COUNTS_BY_NUMERAL[word]
     return LANGUAGE.count_words.get(word)
 

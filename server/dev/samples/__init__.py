@@ -1,0 +1,1 @@
+"""Generated sample files: an inspection report, household paperwork and pictures."""
