@@ -1,0 +1,101 @@
+"""The reply about a renovation: its next question, or its proposal."""
+
+from lintel.ai.rule_based.ideas.matching import find_certain_matches, get_unique_titles
+from lintel.ai.rule_based.ideas.message import Message
+from lintel.ai.rule_based.ideas.plans import Plan
+from lintel.ai.rule_based.ideas.proposals import (
+    create_plan_proposal,
+    describe_plan,
+    format_cost_range,
+)
+from lintel.ai.rule_based.ideas.remarks import (
+    answer_proposal_questions,
+    answer_renovation_questions,
+    describe_budget_fit,
+    describe_unchanged_proposal,
+)
+from lintel.ai.rule_based.ideas.renovations import ChoiceQuestion, SizeQuestion
+from lintel.ai.rule_based.ideas.sizes import add_implied_unit, find_sizes, format_size, parse_size
+from lintel.ai.rule_based.ideas.topics import is_about_plan
+from lintel.ai.schemas import IdeaReply, Proposal
+
+UNSURE_REPLY = "Not sure"
+RESIZE_REPLY = "Change the size"
+FOLLOW_UP_REPLIES = ["Do I need a permit?", "How long will it take?"]
+MAX_SUGGESTION_COUNT = 4
+INTRODUCTION_BY_APPROACH_COUNT = {2: "Two options:", 3: "Three options:"}
+
+
+def create_plan_reply(plan: Plan, previous_plan: Plan | None, message: Message) -> IdeaReply:
+    """`previous_plan` is the same renovation before `message`, or None if `message` starts it."""
+    renovation = plan.renovation
+    other_titles = get_unique_titles(
+        match for match in find_certain_matches(message) if not is_about_plan(plan, message, match)
+    )
+    sentences = answer_renovation_questions(renovation, message)
+    if previous_plan is None:
+        suffix = " first, as I take one project at a time" if other_titles else ""
+        sentences.insert(0, f"Let's price {renovation.subject}{suffix}.")
+
+    proposal = None
+    if question := plan.open_question:
+        if plan == previous_plan and not sentences:
+            sentences.append(_describe_size_limits(plan, message) or "Sorry, I didn't catch that.")
+        sentences.append(question.text)
+        suggested_replies = [*_get_answers(question), UNSURE_REPLY]
+    else:
+        proposal = create_plan_proposal(plan)
+        sentences += _describe_proposal(proposal, plan, previous_plan or Plan(renovation), message)
+        suggested_replies = (
+            other_titles + [RESIZE_REPLY] * bool(renovation.size) + FOLLOW_UP_REPLIES
+        )
+    return IdeaReply(
+        reply=" ".join(sentences)
+        or _describe_size_limits(plan, message)
+        or describe_unchanged_proposal(message),
+        suggested_replies=suggested_replies[:MAX_SUGGESTION_COUNT],
+        idea_title=renovation.title,
+        proposal=proposal,
+    )
+
+
+def _get_answers(question: SizeQuestion | ChoiceQuestion) -> list[str]:
+    if isinstance(question, SizeQuestion):
+        return list(question.answers)
+    return [option.label for option in question.options]
+
+
+def _describe_proposal(
+    proposal: Proposal, plan: Plan, previous_plan: Plan, message: Message
+) -> list[str]:
+    """Return sentences about what `message` changed or asked."""
+    has_new_prices = (plan.size, plan.option) != (previous_plan.size, previous_plan.option)
+    sentences = []
+    if has_new_prices:
+        if plan.is_size_assumed or plan.is_option_assumed:
+            sentences.append("I'll assume a typical case.")
+        sentences.append(f"That is {describe_plan(plan)}.")
+    has_new_preference = plan.preferred_approach is not previous_plan.preferred_approach
+    if has_new_preference and not has_new_prices:
+        approach = proposal.approaches[0]
+        sentences.append(
+            f"“{approach.title}” comes to {format_cost_range(approach)}. I've put it first."
+        )
+    if plan.budget and (has_new_prices or plan.budget != previous_plan.budget):
+        sentences.append(describe_budget_fit(proposal, plan.budget))
+    sentences += answer_proposal_questions(proposal, message)
+    if has_new_prices:
+        sentences.append(INTRODUCTION_BY_APPROACH_COUNT[len(proposal.approaches)])
+    return sentences
+
+
+def _describe_size_limits(plan: Plan, message: Message) -> str | None:
+    """Return the reason why the size in `message` was not used, if it has such a size."""
+    question = plan.renovation.size
+    if question is None:
+        return None
+    text = add_implied_unit(message.normalized_text, question)
+    if not find_sizes(text, question) or parse_size(text, question):
+        return None
+    minimum, maximum = (format_size(limit, question) for limit in question.limits)
+    return f"I can only price this from {minimum} to {maximum}."

@@ -1,0 +1,133 @@
+"""Reads an area, a length or a count from normalized text."""
+
+import math
+import re
+from collections.abc import Iterator
+
+from lintel.ai.rule_based.ideas.budgets import remove_budgets
+from lintel.ai.rule_based.ideas.renovations import SizeQuestion
+
+AREA_UNIT = "sq ft"
+LENGTH_UNIT = "ft"
+
+FEET_BY_UNIT = {
+    r"f(?:ee|oo)?t(?![a-wyz])\.?|lf\b|'": 1,
+    r"inch(?:es)?\b|in\b(?! (?!x|by)[a-z])|\"": 1 / 12,
+    r"y(?:ar)?ds\b|yd\b": 3,
+    r"m(?:eters?|etres?)?(?![a-wyz\d])": 3.281,
+}
+SQUARE_FEET_BY_UNIT = {
+    r"sq(?:uare)?\.? ?f(?:ee|oo)?t|sq?f|ft2|sq(?!\.? ?[fmy])": 1,
+    r"sq(?:uare)?\.? ?y(?:ar)?ds?": 9,
+    r"sq(?:uare)?\.? ?m(?:eters?|etres?)?|m2": 10.764,
+    r"acres?": 43_560,
+}
+DIGITS_BY_PATTERN = {
+    r"\b(?:a )?half (?:a )?dozen\b": "6",
+    r"\b2 dozen\b": "24",
+    r"\b(?:a |1 )?dozen\b": "12",
+    r"\b(?:a couple|a pair|both)(?: of)?\b": "2",
+    r"\b(?:half|1/2)(?: an)?(?= acre)": "0.5",
+    r"\b(?:quarter|1/4)(?: of an)?(?= acre)": "0.25",
+}
+
+NUMBER = r"(?<![\d.,/])(\d{1,7}(?:\.\d+)?|\.\d+)(?![.,/]?\d)"
+LENGTH_UNITS = "|".join(FEET_BY_UNIT)
+SIDE = rf"{NUMBER} ?({LENGTH_UNITS})?(?: (?:wide|long|deep))?"
+FEET_AND_INCHES_PATTERN = re.compile(r"(\d{1,4}) ?(?:'|ft|feet) ?(\d\d?) ?(?:\"|in(?:ches)?\b)")
+DIMENSIONS_PATTERN = re.compile(rf"{SIDE} ?(?:x|by|\*|(?<=[egp] )and) ?{SIDE}")
+AREA_PATTERN = re.compile(rf"{NUMBER}(k?) ?({'|'.join(SQUARE_FEET_BY_UNIT)})\b")
+LENGTH_PATTERN = re.compile(rf"{NUMBER} ?(?:linear )?({LENGTH_UNITS})(?! ?(?:tall|high|deep))")
+HOME = r"(?:house|home|ranch|colonial|bungalow|condo|lot|property)"
+HOME_AREA_PATTERN = re.compile(
+    rf"{AREA_PATTERN.pattern}(?: \w+ story)? {HOME}\b|{HOME} is (?:about )?{AREA_PATTERN.pattern}"
+)
+BARE_NUMBER_PATTERN = re.compile(
+    rf"(?:[a-z',~ ]*|\D*\d+ ?(?:-|to|or) ?){NUMBER}"
+    r"(?: ?(?:ish|or so|of them|total|in all|maybe|i think|instead|please|[,.!?]))*"
+)
+
+
+def parse_size(normalized_text: str, question: SizeQuestion) -> float | None:
+    """Return the last size in `question`'s unit that is within its limits."""
+    minimum, maximum = question.limits
+    sizes = find_sizes(normalized_text, question)
+    return next((size for size in reversed(sizes) if minimum <= size <= maximum), None)
+
+
+def find_sizes(normalized_text: str, question: SizeQuestion) -> list[float]:
+    text = _prepare_text(normalized_text, question)
+    sizes = list(_find_measurements(text, question)) or _count_items(text, question)
+    return [round(size, 1 if size < 20 else 0) for size in sizes]
+
+
+def add_implied_unit(normalized_text: str, question: SizeQuestion) -> str:
+    """Rewrite an answer that is only a number, such as "about 200", to "200 sq ft"."""
+    match = BARE_NUMBER_PATTERN.fullmatch(_prepare_text(normalized_text, question))
+    if match is None:
+        return normalized_text
+    is_item_count = question.default_noun and float(match[1]) < question.limits[0]
+    return f"{match[1]} {question.default_noun if is_item_count else question.unit.lower()}"
+
+
+def format_size(size: float, question: SizeQuestion) -> str:
+    unit = question.plural_unit if question.plural_unit and size != 1 else question.unit
+    return f"{size:,.10g} {unit}"
+
+
+def _prepare_text(normalized_text: str, question: SizeQuestion) -> str:
+    text = remove_budgets(normalized_text)
+    for pattern, digits in DIGITS_BY_PATTERN.items():
+        text = re.sub(pattern, digits, text)
+    text = FEET_AND_INCHES_PATTERN.sub(
+        lambda match: f"{int(match[1]) + int(match[2]) / 12} ft", text
+    )
+    return text if question.accepts_home_area else HOME_AREA_PATTERN.sub("", text)
+
+
+def _find_measurements(text: str, question: SizeQuestion) -> Iterator[float]:
+    dimensions = [_convert_dimensions(*groups) for groups in DIMENSIONS_PATTERN.findall(text)]
+    lengths = [
+        float(number) * _get_unit_factor(unit, FEET_BY_UNIT)
+        for number, unit in LENGTH_PATTERN.findall(DIMENSIONS_PATTERN.sub("", text))
+    ]
+    if question.unit == LENGTH_UNIT:
+        yield from (2 * sum(sides) if question.is_perimeter else max(sides) for sides in dimensions)
+        yield from lengths
+    elif question.unit == AREA_UNIT:
+        yield from (length * question.depth_feet for length in lengths if question.depth_feet)
+        yield from map(math.prod, dimensions)
+        for number, thousands_suffix, unit in AREA_PATTERN.findall(text):
+            multiplier = 1000 if thousands_suffix else 1
+            yield float(number) * multiplier * _get_unit_factor(unit, SQUARE_FEET_BY_UNIT)
+
+
+def _convert_dimensions(
+    width: str, width_unit: str, length: str, length_unit: str
+) -> tuple[float, float]:
+    return (
+        float(width) * _get_unit_factor(width_unit or length_unit or LENGTH_UNIT, FEET_BY_UNIT),
+        float(length) * _get_unit_factor(length_unit or width_unit or LENGTH_UNIT, FEET_BY_UNIT),
+    )
+
+
+def _get_unit_factor(unit: str, factor_by_pattern: dict[str, float]) -> float:
+    return next(factor for key, factor in factor_by_pattern.items() if re.fullmatch(key, unit))
+
+
+def _count_items(text: str, question: SizeQuestion) -> list[float]:
+    """Return the total size of the items in "3 small bedrooms and the hallway", if it has any."""
+    size_by_noun = {question.unit.lower(): 1, **question.equivalents}
+    modifier = r"(?!(?:years?|story|ft|foot|inch|an?|the|my|our|and|for|in|on|with)\b)[a-z]+ "
+    pattern = (
+        rf"(?:{NUMBER}(?: of (?:the|my|our))?|\b(?:an?|the|my|our)\b) ?(?:{modifier}){{0,2}}?"
+        rf"({'|'.join(size_by_noun)})(s?)\b(?! (?:{HOME}|replacement)\b)"
+    )
+    sizes = [
+        float(number or 1) * size_by_noun[noun]
+        for number, noun, plural_suffix in re.findall(pattern, text)
+        # "The windows" gives no count.
+        if number or not plural_suffix
+    ]
+    has_uncounted_items = len(sizes) < len(re.findall(pattern, text))
+    return [sum(sizes)] if sizes and not (has_uncounted_items and question.equivalents) else []
