@@ -4,7 +4,7 @@ from pathlib import Path
 
 from PIL import Image, ImageChops
 
-from lintel.extraction.images import encode_jpeg, rotate_image
+from lintel.extraction.images import encode_jpeg, erase_boxes, rotate_image
 from lintel.extraction.models import EvidenceRegion, PageCrop
 from lintel.extraction.pdfium import render_page
 
@@ -29,8 +29,7 @@ def render_evidence_image(path: Path, region: EvidenceRegion) -> bytes:
 def _render_crop(path: Path, crop: PageCrop) -> Image.Image:
     image, scale = render_page(path, crop.page_number, long_side=PAGE_LONG_SIDE)
     image = rotate_image(image, crop.rotation_degrees)
-    for mask in crop.masks:
-        image.paste("white", mask.scale(scale).round_edges())
+    erase_boxes(image, crop.masks, scale)
     overlay = Image.new("RGB", image.size, "white")
     for highlight in crop.highlights:
         overlay.paste(

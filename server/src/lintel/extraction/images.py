@@ -2,6 +2,7 @@
 
 import io
 import threading
+from collections.abc import Iterable
 from enum import StrEnum, auto
 from pathlib import Path
 
@@ -10,6 +11,7 @@ from PIL import Image, ImageOps
 from pillow_heif import register_heif_opener
 
 from lintel.extraction.errors import FileRejectedError, RejectionReason, check_limit
+from lintel.extraction.models import Box
 from lintel.extraction.pdfium import render_page
 
 MAX_IMAGE_PIXEL_COUNT = 110_000_000
@@ -62,8 +64,14 @@ def rotate_image(image: Image.Image, degrees: float) -> Image.Image:
     """Rotate counterclockwise. Quarter turns swap the sides, and the remaining skew keeps them."""
     quarter_turn_degrees = round(degrees / 90) * 90
     return image.rotate(quarter_turn_degrees, expand=True).rotate(
-        degrees - quarter_turn_degrees, Image.Resampling.BILINEAR, fillcolor="white"
+        degrees - quarter_turn_degrees, Image.Resampling.BILINEAR
     )
+
+
+def erase_boxes(image: Image.Image, boxes: Iterable[Box], scale: float) -> None:
+    """Paint `boxes` white on `image`, which has `scale` pixels per point."""
+    for box in boxes:
+        image.paste("white", box.scale(scale).round_edges())
 
 
 def encode_jpeg(image: Image.Image) -> bytes:
