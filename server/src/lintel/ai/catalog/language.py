@@ -13,7 +13,7 @@ DATA_DIRECTORY = Path(__file__).parent / "data"
 
 TOKEN_PATTERN = re.compile(r"[a-z0-9]+|[.;:,]")
 NEGATION_PATTERN = re.compile(
-    r"\b(?:(?:not|\w+n['\u2019]t)(?: (?:appear|seem) to)?|(?:fails|failed|unable) to|no longer)\b"
+    r"\b(?:(?:not|\w+n['\u2019]t)(?: (?:appear|seem)(?: to)?)?|(?:fails|failed|unable) to|no longer)\b"
 )
 
 
@@ -21,6 +21,7 @@ class Language(BaseModel):
     """The word lists of language.toml, where each is described."""
 
     filler_words: frozenset[str]
+    nonfactual_markers: list[str]
     location_prepositions: frozenset[str]
     identifier_words: frozenset[str]
     measure_words: frozenset[str]
@@ -34,6 +35,12 @@ def read_toml(path: Path) -> dict[str, Any]:
 
 
 LANGUAGE = Language.model_validate(read_toml(DATA_DIRECTORY / "language.toml"))
+NONFACTUAL_CLAUSE_PATTERN = re.compile(rf"\b(?:{'|'.join(LANGUAGE.nonfactual_markers)})\b[^.;]*")
+
+
+def drop_nonfactual_clauses(text: str) -> str:
+    """Return `text` in lowercase, without the clauses that name possible or absent defects."""
+    return NONFACTUAL_CLAUSE_PATTERN.sub("", text.lower())
 
 
 def tokenize_text(text: str) -> list[str]:

@@ -11,8 +11,8 @@ from lintel.ai.catalog.pricing import compute_price
 from lintel.ai.catalog.scoring import Candidate, score_candidates
 from lintel.ai.schemas import Priority, Trade
 
-MAX_TEXT_LENGTH = 1500
-MIN_SPECIFIC_SCORE = 0.7
+MAX_TEXT_LENGTH = 1000
+MIN_SPECIFIC_SCORE = 0.85
 FULL_CONFIDENCE_SCORE = 2.0
 
 

@@ -1,16 +1,17 @@
 """Finds the catalog's terms in a finding and weights each by its prominence."""
 
+import math
 from collections import defaultdict
 from collections.abc import Sequence
 from typing import NamedTuple
 
 from lintel.ai.catalog.index import CatalogIndex
-from lintel.ai.catalog.language import LANGUAGE, stem_word, tokenize_text
+from lintel.ai.catalog.language import LANGUAGE, drop_nonfactual_clauses, stem_word, tokenize_text
 from lintel.ai.schemas import Trade
 
 # Inspectors state the defect first. Consequences and advice follow, and name other components.
 HALF_WEIGHT_POSITION = 25
-HEADING_WEIGHT = 0.65
+HEADING_WEIGHT = 0.7
 LOCATION_WEIGHT = 0.65
 # For a term inside a longer one, such as "door" in "garage door".
 NESTED_TERM_WEIGHT = 0.5
@@ -30,8 +31,9 @@ class Mentions:
         self.heading_terms: set[str] = set()
         self.recommended_trades: list[Trade] = []
         self._index = index
-        self._add_text(tokenize_text(text))
-        self._add_headings(tokenize_text(". ".join(headings)))
+        self._add_text(tokenize_text(drop_nonfactual_clauses(text)))
+        for heading in headings:
+            self._add_heading(tokenize_text(heading))
         self.terms = self.heading_terms.union(self.positions)
 
     def _add_text(self, tokens: list[str]) -> None:
@@ -52,13 +54,17 @@ class Mentions:
                 subject_end = max(subject_end, end)
                 self._add_subject(term, Mention(weight, start))
 
-    def _add_headings(self, tokens: list[str]) -> None:
+    def _add_heading(self, tokens: list[str]) -> None:
+        subjects = []
         subject_end = 0
         for term, _, end in self._index.find_spans(tokens):
             self.heading_terms.add(term)
             if term in self._index.entry_indexes_by_subject and end > subject_end:
                 subject_end = end
-                self._add_subject(term, Mention(HEADING_WEIGHT, position=0))
+                subjects.append(term)
+        # A heading that lists several components says less about each of them.
+        for term in subjects:
+            self._add_subject(term, Mention(HEADING_WEIGHT / math.cbrt(len(subjects)), position=0))
 
     def _add_subject(self, term: str, mention: Mention) -> None:
         self.subjects[term] = max(mention, self.subjects.get(term, mention))

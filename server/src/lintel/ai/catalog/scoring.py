@@ -10,7 +10,8 @@ from lintel.ai.schemas import Trade
 # A phrase stands for a component and a defect together.
 PHRASE_WEIGHT = 1.9
 SECONDARY_TERM_WEIGHT = 0.2
-HALF_WEIGHT_DISTANCE = 12
+HALF_WEIGHT_DISTANCE = 18
+HALF_WEIGHT_DEFECT_POSITION = 40
 # A repair that accepts any defect must lose to one that lists the defect in question.
 HALF_WEIGHT_DEFECT_COUNT = 250
 CONTEXT_BONUS = 0.2
@@ -50,8 +51,10 @@ def score_defects(
 ) -> float:
     scores = []
     for term in repair.defects.intersection(mentions.positions):
-        distance = min([abs(start - component_position) for start in mentions.positions[term]])
-        scores.append(index.specificity[term] / (1 + distance / HALF_WEIGHT_DISTANCE))
+        positions = mentions.positions[term]
+        distance = min([abs(position - component_position) for position in positions])
+        penalty = distance / HALF_WEIGHT_DISTANCE + positions[0] / HALF_WEIGHT_DEFECT_POSITION
+        scores.append(index.specificity[term] / (1 + penalty))
     return combine_scores(scores) / (1 + len(repair.defects) / HALF_WEIGHT_DEFECT_COUNT)
 
 
