@@ -4,7 +4,13 @@ import numpy as np
 from numpy.typing import NDArray
 from PIL import Image
 
-from lintel.extraction.ocr.cleanup import STROKE_WINDOW, remove_shadows
+from lintel.extraction.ocr.cleanup import (
+    MIN_PAPER_LEVEL,
+    PHOTO_WINDOW,
+    STROKE_WINDOW,
+    apply_closing,
+    remove_shadows,
+)
 
 MAX_SKEW_DEGREES = 15
 COARSE_STEP_DEGREES = 0.5
@@ -19,8 +25,7 @@ def measure_line_angle(image: Image.Image) -> float:
 
     The result is near 90 for a sideways page. The page may be upside down after the rotation.
     """
-    levels = remove_shadows(image.reduce(REDUCTION), window=STROKE_WINDOW // REDUCTION)
-    points = np.argwhere(levels <= MAX_INK_LEVEL)
+    points = _find_ink_points(image.reduce(REDUCTION))
     if len(points) == 0:
         return 0
     points = points[:: len(points) // MAX_SAMPLE_COUNT + 1]
@@ -28,6 +33,13 @@ def measure_line_angle(image: Image.Image) -> float:
     coarse_angle = _select_angle(points, np.concatenate([skews, skews + 90]))
     offsets = np.arange(-COARSE_STEP_DEGREES, COARSE_STEP_DEGREES, FINE_STEP_DEGREES)
     return round(_select_angle(points, coarse_angle + offsets), 1)
+
+
+def _find_ink_points(image: Image.Image) -> NDArray[np.intp]:
+    """Return the row and column of each dark pixel that is on paper rather than in a photo."""
+    is_ink = remove_shadows(image, window=STROKE_WINDOW // 2) <= MAX_INK_LEVEL
+    is_paper = remove_shadows(image, window=PHOTO_WINDOW // REDUCTION) >= MIN_PAPER_LEVEL
+    return np.argwhere(is_ink & apply_closing(is_paper, STROKE_WINDOW // REDUCTION))
 
 
 def _select_angle(points: NDArray[np.intp], angles: NDArray[np.float64]) -> float:
@@ -39,4 +51,5 @@ def _measure_alignment(points: NDArray[np.intp], degrees: float) -> float:
     radians = np.radians(degrees)
     offsets = points[:, 0] * np.cos(radians) - points[:, 1] * np.sin(radians)
     profile = np.bincount(np.rint(offsets - offsets.min()).astype(np.intp) // 2)
-    return float(np.square(np.diff(profile)).sum())
+    # The square root keeps one long rule or page edge from outweighing many lines.
+    return float(np.square(np.diff(np.sqrt(profile))).sum())
