@@ -42,3 +42,14 @@ export function removeById<Item extends { id: string }>(
 ): Item[] {
   return items.filter(item => item.id !== id);
 }
+
+/** Returns those `fields` whose values differ from the same field of `original`. */
+export function pickChangedFields<Fields extends object>(
+  fields: Fields,
+  original: object,
+): Partial<Fields> {
+  const entries = Object.entries(fields).filter(
+    ([name, value]) => value !== Reflect.get(original, name),
+  );
+  return Object.fromEntries(entries) as Partial<Fields>;
+}

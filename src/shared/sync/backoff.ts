@@ -1,0 +1,11 @@
+const FIRST_DELAY_MS = 1000;
+const MAX_DELAY_MS = 30_000;
+
+/** Doubles with each failure. Jitter spreads out the clients of a restarted server. */
+export function getBackoffDelayMs(failureCount: number): number {
+  const delayMs = Math.min(
+    FIRST_DELAY_MS * 2 ** (failureCount - 1),
+    MAX_DELAY_MS,
+  );
+  return delayMs * (0.75 + Math.random() / 4);
+}

@@ -1,0 +1,75 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { AxiosInstance } from 'axios';
+import {
+  type ListResource,
+  SYNCED_RESOURCES,
+  type SyncedResource,
+} from '../../api/queryKeys';
+import { removeById, upsertById } from '../../collections';
+import { getListQuery, type Row } from '../resources';
+import type { QueryPersister } from './QueryPersister';
+
+/** Resources that only the server can derive from a write. */
+const SERVER_DERIVED_RESOURCES = ['history', 'estimates'] as const;
+
+/** What the server last said. */
+export class RowCache {
+  constructor(
+    private readonly api: AxiosInstance,
+    private readonly queryClient: QueryClient,
+    private readonly persister: QueryPersister,
+  ) {}
+
+  async refetchResources(
+    resources: readonly SyncedResource[] = SYNCED_RESOURCES,
+  ): Promise<void> {
+    await Promise.all(
+      resources.map(resource =>
+        this.queryClient.invalidateQueries({ queryKey: [resource] }),
+      ),
+    );
+  }
+
+  storeRow<Resource extends ListResource>(
+    resource: Resource,
+    row: Row<Resource>,
+  ): Promise<void> {
+    return this.updateList(resource, rows => upsertById(rows, row));
+  }
+
+  /** Stores the result of an edit. `row` is null when it no longer exists. */
+  async storeResult(
+    resource: ListResource,
+    rowId: string,
+    row: Row | null,
+  ): Promise<void> {
+    if (row) {
+      await this.storeRow(resource, row);
+      void this.refetchResources(SERVER_DERIVED_RESOURCES);
+    } else {
+      await this.updateList(resource, rows => removeById(rows, rowId));
+      void this.refetchResources();
+    }
+  }
+
+  /** Resolves once the changed list is on disk. */
+  private async updateList(
+    resource: ListResource,
+    update: (rows: Row[]) => Row[],
+  ): Promise<void> {
+    const query = getListQuery(this.api, resource);
+    const { queryKey } = query;
+    // Otherwise one row could pass for the whole list.
+    await this.queryClient.ensureQueryData(query);
+
+    this.queryClient.setQueryData<Row[]>(
+      queryKey,
+      rows => rows && update(rows),
+    );
+    if (this.queryClient.isFetching({ queryKey }) > 0) {
+      // Restarts the fetch, whose response may predate this change.
+      void this.refetchResources([resource]);
+    }
+    await this.persister.saveResource(resource);
+  }
+}

@@ -1,0 +1,151 @@
+import { v4 as createUuid } from 'uuid';
+import type { ListResource } from '../../api/queryKeys';
+import { pickChangedFields } from '../../collections';
+import type { FileCache } from '../cache/FileCache';
+import {
+  type CreateBodies,
+  type EditableResource,
+  getRowName,
+  type Row,
+  type UpdateBodies,
+} from '../resources';
+import {
+  type Edit,
+  getRejectedChanges,
+  isRejected,
+  listDependentEdits,
+  listRowEdits,
+} from './edit';
+import type { Outbox } from './Outbox';
+
+interface CreateOptions<Resource extends EditableResource> {
+  localFields?: Partial<Row<Resource>>;
+  url?: string;
+}
+
+/** Turns the user's changes into outbox edits. No method uses the network. */
+export class RowWriter {
+  constructor(
+    private readonly outbox: Outbox,
+    private readonly fileCache: FileCache,
+  ) {}
+
+  async createRow<Resource extends EditableResource>(
+    resource: Resource,
+    fields: CreateBodies[Resource],
+    options: CreateOptions<Resource> = {},
+  ): Promise<Row<Resource>> {
+    const updatedAt = new Date().toISOString();
+    const body = { ...fields, id: fields.id ?? createUuid(), updatedAt };
+    const localFields: Record<string, unknown> = {
+      createdAt: updatedAt,
+      ...options.localFields,
+    };
+    const row = { ...localFields, ...body } as Row<Resource>;
+    await this.outbox.addEdit({
+      resource,
+      action: 'create',
+      rowId: row.id,
+      rowName: getRowName(row),
+      url: options.url ?? `/${resource}`,
+      body,
+      localFields,
+    });
+    return row;
+  }
+
+  /** Queues only those `fields` that differ from `row`. */
+  async updateRow<Resource extends EditableResource>(
+    resource: Resource,
+    row: Row<Resource>,
+    fields: UpdateBodies[Resource],
+  ): Promise<void> {
+    const changes = pickChangedFields(fields, row);
+    if (Object.keys(changes).length === 0) {
+      return;
+    }
+    await this.outbox.addEdit({
+      resource,
+      action: 'update',
+      rowId: row.id,
+      rowName: getRowName(row),
+      url: `/${resource}/${row.id}`,
+      body: { ...changes, updatedAt: this.getEditTime(row) },
+    });
+  }
+
+  /** Saves a form that showed the row's rejected edits, and supersedes them. */
+  async reviseRow<Resource extends EditableResource>(
+    resource: Resource,
+    row: Row<Resource>,
+    fields: UpdateBodies[Resource],
+  ): Promise<void> {
+    const rejectedEdits = this.listRejectedEdits(resource, row);
+    await this.updateRow(resource, row, {
+      ...getRejectedChanges(rejectedEdits),
+      ...fields,
+    });
+    for (const edit of rejectedEdits) {
+      await (edit.action === 'create'
+        ? this.resendEdit(edit, fields)
+        : this.outbox.removeEdit(edit.id));
+    }
+  }
+
+  async deleteRow<Resource extends ListResource>(
+    resource: Resource,
+    row: Row<Resource>,
+  ): Promise<void> {
+    await this.outbox.addEdit({
+      resource,
+      action: 'delete',
+      rowId: row.id,
+      rowName: getRowName(row),
+      url: `/${resource}/${row.id}`,
+      body: {},
+    });
+    for (const edit of this.listRejectedEdits(resource, row)) {
+      await this.discardEdit(edit);
+    }
+  }
+
+  async resendEdit(edit: Edit, changes: object = {}): Promise<void> {
+    await this.outbox.updateEdit(edit.id, {
+      body: { ...edit.body, ...changes },
+      rejectionCode: undefined,
+    });
+  }
+
+  /** Also discards the edits that depend on `edit`. */
+  async discardEdit(edit: Edit): Promise<void> {
+    // Last first, so that none becomes sendable before it is removed.
+    const edits = [
+      edit,
+      ...listDependentEdits(this.outbox.edits, edit),
+    ].reverse();
+    for (const { id, resource, action, rowId } of edits) {
+      await this.outbox.removeEdit(id);
+      if (resource === 'documents' && action === 'create') {
+        await this.fileCache.removeDocumentFiles(rowId);
+      }
+    }
+  }
+
+  /**
+   * Never earlier than the row that the user saw, or than its queued edits,
+   * so that a phone with a slow clock can still edit.
+   */
+  private getEditTime(seenRow: Row): string {
+    const seenTimeMs = Date.parse(seenRow.updatedAt);
+    const queuedTimesMs = this.outbox.edits
+      .filter(edit => edit.rowId === seenRow.id && edit.action === 'update')
+      .map(edit => Date.parse(String(edit.body.updatedAt)));
+    return new Date(
+      Math.max(Date.now(), seenTimeMs + 1, ...queuedTimesMs),
+    ).toISOString();
+  }
+
+  private listRejectedEdits(resource: ListResource, row: Row): Edit[] {
+    return listRowEdits(this.outbox.edits, resource, row.id).filter(isRejected);
+  }
+}
