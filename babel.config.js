@@ -1,4 +1,6 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
- plugins: [['transform-inline-environment-variables', { include: ['LINTEL_API_URL'] }]],
+  plugins: [
+    ['transform-inline-environment-variables', { include: ['LINTEL_API_URL'] }],
+  ],
 };

@@ -70,6 +70,8 @@ module.exports = [
       ],
       // `void promise` marks a promise that is deliberately not awaited.
       'no-void': 'off',
+      // React Navigation's options take render functions.
+      'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
     },
   },
   {

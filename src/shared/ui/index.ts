@@ -1,6 +1,8 @@
+export { ActionCard } from './components/ActionCard';
 export { Badge } from './components/Badge';
 export { Button, IconButton } from './components/Button';
 export { Card, StatCard } from './components/Card';
+export { Checkbox } from './components/Checkbox';
 export { Chip, ChipGroup, FilterChips } from './components/Chips';
 export { EmptyState, ErrorState } from './components/EmptyState';
 export { Disclaimer, Footnote } from './components/Footnote';
@@ -19,7 +21,7 @@ export { Sheet } from './components/Sheet';
 export { CardSkeleton, RowsSkeleton } from './components/Skeletons';
 export { Text } from './components/Text';
 export { DialogsProvider } from './dialogs/DialogsProvider';
-export { type MenuItem, useDialogs } from './dialogs/useDialogs';
+export { type Deletion, type MenuItem, useDialogs } from './dialogs/useDialogs';
 export { listOptions, type Option, type Presentation } from './options';
 export { type Tone, TONES, useColors, useIsDarkMode } from './theme';
 export { type Action, useAction } from './useAction';

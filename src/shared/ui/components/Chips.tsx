@@ -50,7 +50,7 @@ interface FilterChipsProps<Value extends string> {
   label: string;
   options: readonly Option<Value>[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** One edge-to-edge row that scrolls to the selected chip. */

@@ -13,6 +13,8 @@ export function getRowPosition(index: number, rowCount: number): RowPosition {
 
 interface ListRowProps extends Partial<RowPosition>, PressableProps {
   children: ReactNode;
+  /** A second control, beside the pressable area. */
+  trailing?: ReactNode;
 }
 
 /** Draws its own part of a card, so that a virtualized list looks like one. */
@@ -20,6 +22,7 @@ export function ListRow({
   isFirst,
   isLast,
   children,
+  trailing,
   ...props
 }: ListRowProps): ReactElement {
   return (
@@ -31,13 +34,16 @@ export function ListRow({
       )}
     >
       {!isFirst && <View className="h-px bg-border" />}
-      <Pressable
-        role="button"
-        className="min-h-14 flex-row items-center gap-3 py-3.5 active:opacity-60"
-        {...props}
-      >
-        {children}
-      </Pressable>
+      <View className="flex-row items-center">
+        <Pressable
+          role="button"
+          className="min-h-14 flex-1 flex-row items-center gap-3 py-3.5 active:opacity-60"
+          {...props}
+        >
+          {children}
+        </Pressable>
+        {trailing}
+      </View>
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
-  StyleSheet,
 } from 'react-native';
 import { type Tone, TONES } from '../theme';
 

@@ -13,7 +13,7 @@ import { Sheet } from '../components/Sheet';
 import { ConfirmationContent } from './ConfirmationContent';
 import { MenuContent } from './MenuContent';
 import { Toast } from './Toast';
-import { type Dialogs, DialogsContext } from './useDialogs';
+import { type Confirmation, type Dialogs, DialogsContext } from './useDialogs';
 
 interface SheetState {
   isVisible: boolean;
@@ -61,6 +61,12 @@ export function DialogsProvider({
       Keyboard.dismiss();
       setSheet({ isVisible: true, title, content });
     }
+    function showConfirmation(confirmation: Confirmation): void {
+      openSheet(
+        confirmation.title,
+        <ConfirmationContent {...confirmation} onClose={closeSheet} />,
+      );
+    }
     return {
       showMenu: (title, items) =>
         openSheet(
@@ -70,11 +76,15 @@ export function DialogsProvider({
             onClose={closeSheet}
           />,
         ),
-      showConfirmation: confirmation =>
-        openSheet(
-          confirmation.title,
-          <ConfirmationContent {...confirmation} onClose={closeSheet} />,
-        ),
+      showConfirmation,
+      confirmDeletion: ({ noun, consequence, onDelete }) =>
+        showConfirmation({
+          title: `Delete this ${noun}?`,
+          message: consequence,
+          confirmLabel: 'Delete',
+          isDestructive: true,
+          onConfirm: onDelete,
+        }),
       showToast: setToastMessage,
     };
   }, [closeSheet]);

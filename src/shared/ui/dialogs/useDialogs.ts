@@ -21,6 +21,13 @@ export interface Confirmation {
   isDestructive?: boolean;
 }
 
+export interface Deletion {
+  noun: string;
+  /** Says what is deleted with it. */
+  consequence: string;
+  onDelete(): unknown;
+}
+
 /**
  * `onSelect` and `onConfirm` run after the sheet has closed, so they can open
  * another sheet or a system picker. An error that they throw becomes a toast.
@@ -29,6 +36,7 @@ export interface Dialogs {
   /** `false` items are omitted, which allows `condition && item`. */
   showMenu(title: string, items: readonly (MenuItem | false)[]): void;
   showConfirmation(confirmation: Confirmation): void;
+  confirmDeletion(deletion: Deletion): void;
   showToast(message: string): void;
 }
 
