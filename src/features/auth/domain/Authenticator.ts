@@ -1,0 +1,123 @@
+import type { AxiosInstance } from 'axios';
+import { createStore } from 'zustand/vanilla';
+import { createApiClient } from '../../../shared/api/client';
+import { type Tokens, TokenSource } from '../../../shared/api/TokenSource';
+import type { Schemas, SessionResponse, User } from '../../../shared/api/types';
+import type { PlatformServices } from '../../../shared/services';
+import {
+  removeUserData,
+  type Session,
+  startSession,
+} from '../../../shared/sync';
+
+const SESSION_KEY = 'session.v1';
+
+export type AuthState =
+  | { status: 'restoring' }
+  | { status: 'signedOut'; hasExpired: boolean }
+  | { status: 'signedIn'; session: Session };
+
+interface SignInRequests {
+  '/auth/login': Schemas['SessionCreate'];
+  '/auth/signup': Schemas['UserCreate'];
+  '/auth/openid/login': Schemas['OpenIdSessionCreate'];
+  '/auth/password-reset/confirm': Schemas['PasswordResetConfirm'];
+}
+
+/** Starts and ends the one session of this app. */
+export class Authenticator {
+  readonly store = createStore<AuthState>(() => ({ status: 'restoring' }));
+  readonly publicApi: AxiosInstance;
+  private activeTokens?: TokenSource;
+
+  constructor(private readonly services: PlatformServices) {
+    this.publicApi = createApiClient({ baseURL: services.apiUrl });
+  }
+
+  /** Opens the stored session, with or without a network. */
+  async restoreSession(): Promise<void> {
+    // An unreadable keychain entry, as after a device restore, needs a sign-in.
+    const text = await this.services.secureStorage
+      .getItem(SESSION_KEY)
+      .catch(() => null);
+    if (text === null) {
+      this.store.setState({ status: 'signedOut', hasExpired: false }, true);
+    } else {
+      await this.openSession(JSON.parse(text));
+    }
+  }
+
+  async signIn<Url extends keyof SignInRequests>(
+    url: Url,
+    body: SignInRequests[Url],
+  ): Promise<void> {
+    const response = await this.publicApi.post<SessionResponse>(url, body);
+    await this.saveSession(response.data);
+    await this.openSession(response.data);
+  }
+
+  /** Unsent edits, with their files, wait for the same user's next sign-in. */
+  async signOut(session: Session): Promise<void> {
+    // Offline, the token is forgotten here and expires on the server.
+    session.tokens.revokeRefreshToken().catch(() => undefined);
+    await this.closeSession({ hasExpired: false });
+    if (session.outbox.edits.length === 0) {
+      await removeUserData(this.services, session.user.id);
+    }
+  }
+
+  async deleteAccount(session: Session): Promise<void> {
+    await session.api.delete('/account');
+    await this.closeSession({ hasExpired: false });
+    await removeUserData(this.services, session.user.id);
+  }
+
+  /** Stops all background work, and leaves the stored session as it is. */
+  async stopSession(): Promise<void> {
+    this.activeTokens = undefined;
+    const state = this.store.getState();
+    if (state.status === 'signedIn') {
+      await state.session.stop();
+    }
+  }
+
+  private saveSession({ user, refreshToken }: SessionResponse): Promise<void> {
+    return this.services.secureStorage.setItem(
+      SESSION_KEY,
+      JSON.stringify({ user, refreshToken }),
+    );
+  }
+
+  private async openSession({
+    user,
+    ...initialTokens
+  }: Tokens & { user: User }): Promise<void> {
+    // A refresh that finishes after sign-out must not affect the next user.
+    const tokens: TokenSource = new TokenSource(initialTokens, {
+      publicApi: this.publicApi,
+      saveSession: async response => {
+        if (this.activeTokens === tokens) {
+          await this.saveSession(response);
+        }
+      },
+      onRefreshRefused: () => {
+        if (this.activeTokens === tokens) {
+          void this.closeSession({ hasExpired: true });
+        }
+      },
+    });
+    this.activeTokens = tokens;
+    const session = await startSession(this.services, user, tokens);
+    this.store.setState({ status: 'signedIn', session }, true);
+  }
+
+  private async closeSession({
+    hasExpired,
+  }: {
+    hasExpired: boolean;
+  }): Promise<void> {
+    await this.stopSession();
+    await this.services.secureStorage.removeItem(SESSION_KEY);
+    this.store.setState({ status: 'signedOut', hasExpired }, true);
+  }
+}
