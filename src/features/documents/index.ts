@@ -1,0 +1,13 @@
+export { DocumentsTab } from './components/DocumentsTab';
+export { DownloadBoundary } from './components/DownloadBoundary';
+export { DocumentCard, LocalFileCard } from './components/FileCard';
+export { PdfViewer } from './components/PdfViewer';
+export { ProjectDocumentsSection } from './components/ProjectDocumentsSection';
+export { Thumbnail } from './components/Thumbnail';
+export { DOCUMENT_TYPES } from './domain/documentTypes';
+export { createDocumentName, isPdf, validateFileSize } from './domain/files';
+export { useAddDocument, useQueueUpload } from './hooks/useAddDocument';
+export { useCamera } from './hooks/useCamera';
+export { useFileSources } from './hooks/useFileSources';
+export { DocumentFormScreen } from './screens/DocumentFormScreen';
+export { DocumentViewerScreen } from './screens/DocumentViewerScreen';

@@ -1,0 +1,2 @@
+export { ExpensesSection } from './components/ExpensesSection';
+export { ExpenseFormScreen } from './screens/ExpenseFormScreen';
