@@ -1,0 +1,56 @@
+import FileSearch from 'lucide-react-native/icons/file-search';
+import Plus from 'lucide-react-native/icons/plus';
+import { useStore } from 'zustand';
+import type { Report } from '../../../shared/api/types';
+import { findById } from '../../../shared/collections';
+import { compareNewestFirst, formatDate } from '../../../shared/format/dates';
+import { useStackNavigation } from '../../../shared/navigation/routes';
+import { useRows } from '../../../shared/sync';
+import { useDialogs } from '../../../shared/ui';
+import type { ReportUpload } from '../domain/ReportImporter';
+import { useImporter } from './importer';
+
+interface HomeReports {
+  /** The one that the user chose or last imported, else the newest. */
+  selected: Report | ReportUpload | undefined;
+  hasSeveral: boolean;
+  showReportList(): void;
+}
+
+export function useHomeReports(homeId: string): HomeReports {
+  const navigation = useStackNavigation();
+  const { showMenu } = useDialogs();
+  const { documents, reports } = useRows();
+  const importer = useImporter();
+  const { uploads, selectedId } = useStore(importer.store);
+
+  const entries = [...uploads, ...reports]
+    .filter(entry => entry.homeId === homeId)
+    .sort((left, right) =>
+      compareNewestFirst(left.inspectionDate, right.inspectionDate),
+    );
+  const selected = findById(entries, selectedId) ?? entries[0];
+
+  function showReportList(): void {
+    showMenu('Reports', [
+      ...entries.map(entry => ({
+        label: `Inspected ${formatDate(entry.inspectionDate)}`,
+        description:
+          'files' in entry
+            ? entry.name
+            : findById(documents, entry.documentId)?.name,
+        icon: FileSearch,
+        isSelected: entry === selected,
+        onSelect: () => importer.selectReport(entry.id),
+      })),
+      {
+        label: 'Import another report',
+        icon: Plus,
+        tone: 'neutral',
+        onSelect: () => navigation.navigate('ImportReport'),
+      },
+    ]);
+  }
+
+  return { selected, hasSeveral: entries.length > 1, showReportList };
+}
