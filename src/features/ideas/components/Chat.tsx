@@ -1,0 +1,137 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { type ScrollView, View } from 'react-native';
+import {
+  NeedsConnection,
+  ScrollContent,
+  StackScreen,
+} from '../../../shared/layout';
+import { useDiscardGuard } from '../../../shared/navigation/useDiscardGuard';
+import { useIsOnline } from '../../../shared/sync';
+import { Button, Chip, ChipGroup, Text } from '../../../shared/ui';
+import { type IdeaChat, useIdeaChat } from '../hooks/useIdeaChat';
+import { useSaveIdea } from '../hooks/useSaveIdea';
+import { Composer } from './Composer';
+import { MessageBubble, MessageList, TypingIndicator } from './Messages';
+import { ProposalView } from './ProposalView';
+import { Starters } from './Starters';
+
+/** Keeps the end of the user's own message in view above the reply. */
+const REPLY_TOP_INSET = 64;
+
+function UnsentMessage({
+  text,
+  chat,
+}: {
+  text: string;
+  chat: IdeaChat;
+}): ReactElement {
+  return (
+    <>
+      <MessageBubble role="user" text={text} />
+      {chat.isWaiting && <TypingIndicator />}
+      {chat.errorMessage !== undefined && (
+        <View className="items-end">
+          <Text
+            role="alert"
+            variant="detail"
+            tone="destructive"
+            className="text-right"
+          >
+            {chat.errorMessage}
+          </Text>
+          <Button label="Retry" variant="link" onPress={chat.retryMessage} />
+        </View>
+      )}
+    </>
+  );
+}
+
+interface ChatProps {
+  conversationId: string;
+  homeId: string;
+}
+
+export function Chat({ conversationId, homeId }: ChatProps): ReactElement {
+  const isOnline = useIsOnline();
+  const scrollView = useRef<ScrollView>(null);
+  const [draft, setDraft] = useState('');
+  const [chosenIndex, setChosenIndex] = useState(0);
+  const chat = useIdeaChat(conversationId, homeId);
+  const { conversation, unsentText, sendMessage } = chat;
+  const messages = conversation?.messages ?? [];
+  const proposal = conversation?.proposal;
+  // A refined proposal may have fewer approaches.
+  const approachIndex = proposal
+    ? Math.min(chosenIndex, proposal.approaches.length - 1)
+    : null;
+  const save = useSaveIdea(conversationId, approachIndex);
+
+  useDiscardGuard(
+    (draft !== '' || chat.errorMessage !== undefined) && !save.isRunning,
+  );
+
+  const footer = (
+    <>
+      {!isOnline && <NeedsConnection />}
+      <Composer
+        text={draft}
+        placeholder={
+          messages.length > 0 ? 'Ask or add a detail' : 'Describe your idea'
+        }
+        canSend={isOnline && !chat.isWaiting}
+        onChangeText={setDraft}
+        onSend={sendMessage}
+      />
+    </>
+  );
+  return (
+    <StackScreen footer={footer}>
+      <ScrollContent ref={scrollView} keyboardDismissMode="on-drag">
+        {messages.length === 0 && unsentText === undefined && (
+          <Starters onSelect={isOnline ? sendMessage : undefined} />
+        )}
+        <MessageList messages={messages.slice(0, -1)} />
+        <View
+          onLayout={({ nativeEvent }) =>
+            scrollView.current?.scrollTo({
+              y: Math.max(0, nativeEvent.layout.y - REPLY_TOP_INSET),
+            })
+          }
+          className="gap-3"
+        >
+          <MessageList messages={messages.slice(-1)} />
+          {unsentText !== undefined && (
+            <UnsentMessage text={unsentText} chat={chat} />
+          )}
+          {conversation && messages.length > 0 && unsentText === undefined && (
+            <>
+              <ProposalView
+                conversation={conversation}
+                selectedIndex={approachIndex}
+                onSelect={setChosenIndex}
+              />
+              {isOnline && conversation.suggestedReplies.length > 0 && (
+                <ChipGroup>
+                  {conversation.suggestedReplies.map(reply => (
+                    <Chip
+                      key={reply}
+                      label={reply}
+                      onPress={() => sendMessage(reply)}
+                    />
+                  ))}
+                </ChipGroup>
+              )}
+              <Button
+                label={proposal ? 'Save as project' : 'Save without a range'}
+                variant={proposal ? 'primary' : 'link'}
+                isDisabled={!isOnline}
+                isBusy={save.isRunning}
+                onPress={save.run}
+              />
+            </>
+          )}
+        </View>
+      </ScrollContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,2 @@
+export { ExploreIdeaScreen } from './screens/ExploreIdeaScreen';
+export { SavedIdeaScreen } from './screens/SavedIdeaScreen';

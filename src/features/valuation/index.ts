@@ -1,0 +1,2 @@
+export { ValueCard } from './components/ValueCard';
+export { ValueBreakdownScreen } from './screens/ValueBreakdownScreen';
