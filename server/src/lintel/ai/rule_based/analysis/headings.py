@@ -7,15 +7,19 @@ from dataclasses import dataclass
 from itertools import groupby
 
 from lintel.ai.rule_based.analysis.captions import is_caption
-from lintel.ai.rule_based.analysis.paragraphs import Paragraph, ends_sentence
+from lintel.ai.rule_based.analysis.paragraphs import Paragraph, ends_sentence, is_same_row
 from lintel.ai.rule_based.analysis.ratings import is_rating
-from lintel.ai.rule_based.analysis.vocabulary import FIELD_LABEL, has_word_class
+from lintel.ai.rule_based.analysis.vocabulary import VOCABULARY, compile_phrases, has_word_class
 
 MAX_HEADING_WORD_COUNT = 14
 MAX_LABEL_WORD_COUNT = 6
+MAX_PARTICLE_LENGTH = 4
 MIN_HEADING_SIZE_RATIO = 1.15
+MAX_ITEM_HEADING_COUNT = 4
 MIN_TITLE_COUNT = 3
 MIN_DEFECT_TITLE_RATIO = 0.3
+
+FIELD_LABEL = compile_phrases(VOCABULARY["field_labels"], r"{} ?:")
 
 Style = tuple[int, bool, bool]
 """Font size, bold and capitals. A greater style is a more prominent one."""
@@ -23,30 +27,25 @@ Style = tuple[int, bool, bool]
 
 @dataclass(frozen=True)
 class Section:
-    """`headings` run from outermost to nearest. `title` is the one that names a defect."""
-
     headings: tuple[Paragraph, ...]
+    """From the outermost to the nearest."""
     title: Paragraph | None
+    """The heading that names a defect, as opposed to a part of the house."""
     paragraphs: tuple[Paragraph, ...]
 
 
 def build_sections(paragraphs: Sequence[Paragraph]) -> list[Section]:
-    if not paragraphs:
-        return []
-    body_size = _measure_body_font_size(paragraphs)
-    runs = [
-        (is_heading_run, list(run))
-        for is_heading_run, run in groupby(paragraphs, lambda item: _is_heading(item, body_size))
-    ]
-    title_styles = _find_title_styles([item for is_run, run in runs if is_run for item in run])
+    all_headings = _find_headings(paragraphs)
+    title_styles = _find_title_styles(all_headings)
     sections: list[Section] = []
     headings: list[Paragraph] = []
     title = None
-    for is_heading_run, run in runs:
+    for is_heading_run, group in groupby(paragraphs, all_headings.__contains__):
+        run = list(group)
         if is_heading_run:
-            headings = _push_headings(headings, run)
-            titles = [heading for heading in run[-3:] if _is_title(heading, title_styles)]
-            title = titles[-1] if titles else None
+            start = _find_item_start(run)
+            headings = _get_outer_headings(headings + run[:start], run[start:]) + run[start:]
+            title = _find_title(run[start:], title_styles)
         else:
             sections.append(Section(tuple(headings), title, tuple(run)))
     return sections
@@ -57,46 +56,64 @@ def get_style(paragraph: Paragraph) -> Style:
     return round(line.font_size), line.is_bold, paragraph.text.isupper()
 
 
-def _measure_body_font_size(paragraphs: Sequence[Paragraph]) -> float:
-    prose = [paragraph for paragraph in paragraphs if ends_sentence(paragraph.text)] or paragraphs
-    return statistics.median(paragraph.lines[-1].font_size for paragraph in prose)
+def _find_headings(paragraphs: Sequence[Paragraph]) -> set[Paragraph]:
+    prose_sizes = [item.lines[-1].font_size for item in paragraphs if ends_sentence(item.text)]
+    body_size = statistics.median(prose_sizes or [float("inf")])
+    headings: set[Paragraph] = set()
+    prose = None
+    for paragraph in paragraphs:
+        if ends_sentence(paragraph.text):
+            prose = paragraph
+        elif _is_heading(paragraph, body_size) and not (prose and is_beside(prose, paragraph)):
+            headings.add(paragraph)
+    return headings
+
+
+def is_beside(first: Paragraph, second: Paragraph) -> bool:
+    """Return whether the paragraphs are cells of one table row."""
+    return first.page is second.page and is_same_row(first.first_line, second.first_line)
 
 
 def _is_heading(paragraph: Paragraph, body_size: float) -> bool:
     text, line = paragraph.text, paragraph.first_line
     words = text.split()
-    if len(words) > MAX_HEADING_WORD_COUNT or ends_sentence(text):
-        return False
-    if FIELD_LABEL.match(text) or is_caption(paragraph):
+    if len(words) > MAX_HEADING_WORD_COUNT or FIELD_LABEL.match(text) or is_caption(paragraph):
         return False
     if line.font_size >= MIN_HEADING_SIZE_RATIO * body_size or text.isupper():
         return True
     if (line.is_bold and line.has_uniform_style) or is_rating(text):
         return True
-    if text.endswith(":"):
-        return len(words) <= MAX_LABEL_WORD_COUNT
-    is_title_case = not any(word.islower() and len(word) > 4 for word in words)
-    return (
-        is_title_case
-        and text[:1].isupper()
-        and ":" not in text
-        and not has_word_class(text, "defect")
-    )
+    if ":" in text:
+        return text.endswith(":") and len(words) <= MAX_LABEL_WORD_COUNT
+    is_title_case = not any(word.islower() and len(word) > MAX_PARTICLE_LENGTH for word in words)
+    return is_title_case and not has_word_class(text, "defect", "negation")
 
 
-def _push_headings(headings: list[Paragraph], run: list[Paragraph]) -> list[Paragraph]:
-    """Return the headings in force after `run`, a series of headings with no text between them."""
-    top_style = max(map(get_style, run))
-    outer_headings = [
-        heading
-        for index, heading in enumerate(headings)
-        if get_style(heading) > max([top_style, *map(get_style, headings[index + 1 :])])
-    ]
-    early = [h for i, h in enumerate(run[:-3]) if get_style(h) > max(map(get_style, run[i + 1 :]))]
-    return outer_headings + early + run[-3:]
+def _find_item_start(run: list[Paragraph]) -> int:
+    """Return the index from which consecutive headings all belong to the text below them.
+
+    An item opens with its number or its most prominent heading. Earlier headings of the run are
+    those of its section, or of items that have no text.
+    """
+    indexes = range(len(run))[: -MAX_ITEM_HEADING_COUNT - 1 : -1]
+    numbered_indexes = [index for index in indexes if run[index].is_numbered]
+    if numbered_indexes:
+        return numbered_indexes[0]
+    return max(reversed(indexes), key=lambda index: get_style(run[index]))
 
 
-def _find_title_styles(headings: list[Paragraph]) -> set[Style]:
+def _get_outer_headings(earlier: list[Paragraph], item: list[Paragraph]) -> list[Paragraph]:
+    """Return those of `earlier` that are more prominent than every heading after them."""
+    outer_headings: list[Paragraph] = []
+    top_style = max(map(get_style, item))
+    for heading in reversed(earlier):
+        if get_style(heading) > top_style:
+            outer_headings.insert(0, heading)
+            top_style = get_style(heading)
+    return outer_headings
+
+
+def _find_title_styles(headings: set[Paragraph]) -> set[Style]:
     """Return the styles in which this report sets the titles of its findings."""
     defect_flags = defaultdict(list)
     for heading in headings:
@@ -108,7 +125,7 @@ def _find_title_styles(headings: list[Paragraph]) -> set[Style]:
     }
 
 
-def _is_title(heading: Paragraph, title_styles: set[Style]) -> bool:
-    if is_rating(heading.text):
-        return False
-    return get_style(heading) in title_styles or has_word_class(heading.text, "defect")
+def _find_title(headings: list[Paragraph], title_styles: set[Style]) -> Paragraph | None:
+    titles = [heading for heading in headings if has_word_class(heading.text, "defect")]
+    titles = titles or [heading for heading in headings if get_style(heading) in title_styles]
+    return titles[-1] if titles else None

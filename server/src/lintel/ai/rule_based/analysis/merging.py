@@ -6,11 +6,11 @@ import numpy as np
 from numpy.typing import NDArray
 from sklearn.feature_extraction.text import TfidfVectorizer
 
+from lintel.ai.catalog.language import stem_word
 from lintel.ai.rule_based.analysis.segmentation import Block
 from lintel.ai.rule_based.analysis.vocabulary import (
     VOCABULARY,
     compile_phrases,
-    get_stem,
     split_words,
 )
 
@@ -66,7 +66,7 @@ def _compare_blocks(blocks: Sequence[Block]) -> tuple[Matrix, Matrix]:
 
 
 def _get_stems(text: str) -> list[str]:
-    return [get_stem(word) for word in split_words(text)]
+    return [stem_word(word) for word in split_words(text)]
 
 
 def _find_summary(blocks: Sequence[Block], indexes: list[int], coverage: Matrix) -> list[int]:

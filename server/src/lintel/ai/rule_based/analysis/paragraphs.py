@@ -1,4 +1,4 @@
-"""Lines to paragraphs, by geometry: a PDF's own line order is often not the reading order."""
+"""Lines to paragraphs, from line spacing, type style, list markers and where a line wraps."""
 
 import re
 import statistics
@@ -7,46 +7,61 @@ from dataclasses import dataclass, replace
 from functools import cached_property
 from itertools import pairwise
 
-from lintel.extraction.models import Box, Page, TextLine
+from lintel.extraction.models import Page, TextLine
 
-DEFAULT_PITCH_RATIO = 1.25
-# The line pitch is the distance between the tops of two lines. Both limits multiply the usual one.
+# The pitch is the distance between the tops of two lines, in font sizes.
+DEFAULT_PITCH = 1.25
+MAX_PITCH = 3
 MAX_PITCH_FACTOR = 1.2
 MAX_MID_SENTENCE_PITCH_FACTOR = 1.6
 FONT_SIZE_TOLERANCE = 0.15
-OPEN_PARAGRAPH_COUNT = 8
+MIN_PROSE_LENGTH = 40
+WRAP_TOLERANCE_CHARACTERS = 3
 
-_BULLET = r"[^\w\s(\"'$#&\u2018\u201c]{1,2}\s*|[oe]\s(?=[A-Z])"
-_NUMBER = r"(?:(?:[A-Z]|\d{1,2})(?:\.(?:\d{1,2}|[A-Z]))+[.:]?|\(?(?:\d{1,3}|[A-Za-z]|[IVX]+)[.)])"
-_MARKER = re.compile(rf"(?:{_BULLET}|{_NUMBER}(?:\s+|$))+")
+_BULLET = r"[^\w\s(\[\"'$#&\u2018\u201c]\s*|[oe]\s(?=[A-Z])"
+_NUMBER = r"(?:[A-Z]|\d\d?)(?:\.(?:\d\d?|[A-Z]))+[.:]?|\(?(?:\d{1,3}|[A-Za-z]|[IVX]{2,4})[.)]"
+_MARKER = re.compile(rf"(?:{_BULLET}|(?:{_NUMBER})\s+){{1,4}}")
 _LABEL = re.compile(r"[A-Z][\w()/&, ]{1,30}:(\s|$)")
-_WORD = re.compile(r"[^\W\d_]{2}")
+_WORD = re.compile(r"[^\W\d_]{2}|\$\d")
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Paragraph:
-    """`marker` is the bullet or item number. `page` is the page of the first line."""
-
     page: Page
+    """The page of the first line."""
     lines: tuple[TextLine, ...]
-    marker: str
-
-    @cached_property
-    def text(self) -> str:
-        text = " ".join(line.text for line in self.lines)
-        return text.removeprefix(self.marker).strip()
 
     @property
     def first_line(self) -> TextLine:
         return self.lines[0]
 
+    @cached_property
+    def marker(self) -> str:
+        """The bullet or item number, or an empty string."""
+        match = _MARKER.match(self.first_line.text)
+        return match.group().strip() if match else ""
+
+    @cached_property
+    def marker_shape(self) -> str:
+        """The marker without its value, so that the items of one list compare equal."""
+        return re.sub(r"[A-Za-z]+", "A", re.sub(r"\d+", "1", self.marker))
+
+    @property
+    def is_numbered(self) -> bool:
+        return "1" in self.marker_shape
+
+    @cached_property
+    def text(self) -> str:
+        """The text after the marker."""
+        return " ".join(line.text for line in self.lines).removeprefix(self.marker).strip()
+
 
 def build_paragraphs(pages: Sequence[Page]) -> list[Paragraph]:
-    """Return the paragraphs in reading order. Lines without a word are omitted."""
-    pitch_ratio = _measure_pitch_ratio(pages)
+    """Return the paragraphs in reading order, without those that have no word."""
+    usual_pitch = _measure_pitch(pages)
     paragraphs: list[Paragraph] = []
     for page in pages:
-        page_paragraphs = _build_page_paragraphs(page, pitch_ratio)
+        page_paragraphs = _build_page_paragraphs(page, usual_pitch)
         if paragraphs and page_paragraphs and _crosses_page(paragraphs[-1], page_paragraphs[0]):
             lines = paragraphs[-1].lines + page_paragraphs.pop(0).lines
             paragraphs[-1] = replace(paragraphs[-1], lines=lines)
@@ -54,81 +69,62 @@ def build_paragraphs(pages: Sequence[Page]) -> list[Paragraph]:
     return paragraphs
 
 
-def is_same_row(first: Box, second: Box) -> bool:
-    overlap = min(first.bottom, second.bottom) - max(first.top, second.top)
-    return overlap > min(first.height, second.height) / 2
+def is_same_row(first: TextLine, second: TextLine) -> bool:
+    return first.box.get_vertical_overlap(second.box) > min(first.box.height, second.box.height) / 2
 
 
 def ends_sentence(text: str) -> bool:
     return text.rstrip("\"')\u201d").endswith((".", "!", "?"))
 
 
-def _measure_pitch_ratio(pages: Sequence[Page]) -> float:
-    """Return the usual line pitch in font sizes, measured where a sentence wraps."""
-    ratios = [
-        (line.box.top - previous.box.top) / line.font_size
+def _measure_pitch(pages: Sequence[Page]) -> float:
+    """Return the report's usual pitch, measured where a sentence wraps."""
+    pitches = [
+        distance / line.font_size
         for page in pages
         for previous, line in pairwise(page.lines)
-        if line.text[:1].islower() and 0 < line.box.top - previous.box.top < 3 * line.font_size
+        if line.text[0].islower()
+        and line.font_size / 2 < (distance := line.box.top - previous.box.top)
+        and distance < MAX_PITCH * line.font_size
     ]
-    return statistics.median(ratios) if ratios else DEFAULT_PITCH_RATIO
+    return statistics.median(pitches) if pitches else DEFAULT_PITCH
 
 
-def _build_page_paragraphs(page: Page, pitch_ratio: float) -> list[Paragraph]:
-    marker_lines = [line for line in page.lines if _MARKER.fullmatch(line.text)]
+def _build_page_paragraphs(page: Page, usual_pitch: float) -> list[Paragraph]:
     groups: list[list[TextLine]] = []
-    for line in _sort_by_row([line for line in page.lines if _WORD.search(line.text)]):
-        group = _find_group_above(groups, line)
-        if group and _continues_paragraph(group, line, page, pitch_ratio):
-            group.append(line)
+    for line in page.lines:
+        if groups and _continues_paragraph(groups[-1], line, page, usual_pitch):
+            groups[-1].append(line)
         else:
             groups.append([line])
-    return [Paragraph(page, tuple(group), _find_marker(group[0], marker_lines)) for group in groups]
-
-
-def _sort_by_row(lines: list[TextLine]) -> list[TextLine]:
-    rows: list[list[TextLine]] = []
-    for line in sorted(lines, key=lambda line: line.box.top):
-        if rows and is_same_row(rows[-1][0].box, line.box):
-            rows[-1].append(line)
-        else:
-            rows.append([line])
-    return [line for row in rows for line in sorted(row, key=lambda line: line.box.left)]
-
-
-def _find_group_above(groups: list[list[TextLine]], line: TextLine) -> list[TextLine] | None:
-    overlapping_groups = [
-        group
-        for group in groups[-OPEN_PARAGRAPH_COUNT:]
-        if group[-1].box.left < line.box.right and line.box.left < group[-1].box.right
-    ]
-    return max(overlapping_groups, key=lambda group: group[-1].box.top, default=None)
+    paragraphs = [Paragraph(page, tuple(group)) for group in groups]
+    return [paragraph for paragraph in paragraphs if _WORD.search(paragraph.text)]
 
 
 def _continues_paragraph(
-    group: list[TextLine], line: TextLine, page: Page, pitch_ratio: float
+    group: list[TextLine], line: TextLine, page: Page, usual_pitch: float
 ) -> bool:
     previous = group[-1]
-    pitch, usual_pitch = line.box.top - previous.box.top, pitch_ratio * line.font_size
-    if _starts_item(previous, line):
+    distance, usual_distance = abs(line.box.top - previous.box.top), usual_pitch * line.font_size
+    if distance > MAX_MID_SENTENCE_PITCH_FACTOR * usual_distance or _starts_item(line):
         return False
     if line.text[0].islower():
-        return pitch <= MAX_MID_SENTENCE_PITCH_FACTOR * usual_pitch
+        return True
     return (
-        pitch <= MAX_PITCH_FACTOR * usual_pitch
+        distance <= MAX_PITCH_FACTOR * usual_distance
+        and line.box.left < previous.box.right
         and _has_same_style(previous, line)
         and not _LABEL.match(line.text)
         and _is_wrapped(group, line, page)
     )
 
 
-def _starts_item(previous: TextLine, line: TextLine) -> bool:
-    """Return whether `line` opens with a marker, as opposed to a wrapped "1.5 inches" or "12)"."""
+def _starts_item(line: TextLine) -> bool:
+    """Return whether `line` opens with a marker, as opposed to a decimal: "1.5 inches"."""
     marker = _MARKER.match(line.text)
     if marker is None:
         return False
-    is_mid_sentence = previous.text[-1].isalpha() and line.text[0].isdigit()
-    return not is_mid_sentence or line.text[marker.end() :][:1].isupper()
+    return not (marker.group().strip()[-1].isdigit() and line.text[marker.end() :][:1].islower())
 
 
 def _has_same_style(previous: TextLine, line: TextLine) -> bool:
@@ -142,29 +138,15 @@ def _has_same_style(previous: TextLine, line: TextLine) -> bool:
 def _is_wrapped(group: list[TextLine], line: TextLine, page: Page) -> bool:
     """Return whether the first word of `line` had no room at the end of the line above."""
     previous = group[-1]
-    last_word = previous.text.split()[-1]
-    if previous.text.isupper() != line.text.isupper() and len(group) == 1:
+    if len(group) == 1 and previous.text.isupper() != line.text.isupper():
         return False
-    is_column_known = len(group) > 1 or (
-        last_word.islower() and len(previous.text) > 40 and last_word[-1] not in ".:"
-    )
-    column_lines = [*group, line] if is_column_known else page.lines
-    column_right = max(
-        other.box.right for other in column_lines if other.box.left < previous.box.right
-    )
-    word_width = line.box.width * (len(line.text.split()[0]) + 3) / len(line.text)
-    return len(previous.text.split()) > 2 and previous.box.right + word_width > column_right
-
-
-def _find_marker(line: TextLine, marker_lines: list[TextLine]) -> str:
-    if match := _MARKER.match(line.text):
-        return match.group().strip()
-    for other in marker_lines:
-        gap = line.box.left - other.box.right
-        if 0 <= gap < 3 * line.font_size and is_same_row(other.box, line.box):
-            return other.text
-    return ""
+    # Prose may be in a column that is narrower than the page, such as one beside a photo.
+    is_prose = len(previous.text) >= MIN_PROSE_LENGTH and previous.text[-1] not in ".:"
+    column_lines = [*group, line] if is_prose or len(group) > 1 else page.lines
+    right_edge = max(item.box.right for item in column_lines if item.box.left <= previous.box.right)
+    word_length = len(line.text.split()[0]) + WRAP_TOLERANCE_CHARACTERS
+    return previous.box.right + word_length * line.box.width / len(line.text) > right_edge
 
 
 def _crosses_page(last: Paragraph, first: Paragraph) -> bool:
-    return not first.marker and first.text[:1].islower() and not ends_sentence(last.text)
+    return not first.marker and first.text[0].islower() and not ends_sentence(last.text)

@@ -1,5 +1,7 @@
 """The inspector's ratings: short labels such as "Safety hazard" or "Repair or replace"."""
 
+import re
+
 from lintel.ai.rule_based.analysis.vocabulary import VOCABULARY, compile_phrases, split_words
 from lintel.ai.schemas import Priority
 
@@ -13,6 +15,7 @@ _RATING_WORDS = {
     for word in split_words(phrase)
 }
 _FILLER_WORDS = set(VOCABULARY["rating_fillers"])
+_RUN_IN_LABEL = re.compile(r"(.{3,60}?)(?::|\]| [-\u2013\u2014]) +(.+)")
 
 
 def is_rating(text: str) -> bool:
@@ -22,7 +25,13 @@ def is_rating(text: str) -> bool:
 
 
 def parse_rating(text: str) -> Priority | None:
-    """Return the most urgent priority that the rating `text` names."""
+    """Return the most urgent priority that `text` names, if `text` is a rating."""
     if not is_rating(text):
         return None
     return next((priority for priority, pattern in _RATINGS.items() if pattern.search(text)), None)
+
+
+def split_label(text: str) -> tuple[str, str]:
+    """Split "Repair: The gate sags." into its label, which may be empty, and the rest."""
+    match = _RUN_IN_LABEL.fullmatch(text)
+    return (match[1], match[2]) if match else ("", text)

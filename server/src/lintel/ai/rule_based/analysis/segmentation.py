@@ -1,30 +1,31 @@
-"""Paragraphs to blocks: each is one remark of the inspector, under its headings."""
+"""Pages to blocks: each is one remark of the inspector, under its headings."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from functools import cached_property
 
 from lintel.ai.rule_based.analysis.captions import is_caption
-from lintel.ai.rule_based.analysis.headings import Section, build_sections
+from lintel.ai.rule_based.analysis.check_marks import read_check_marks
+from lintel.ai.rule_based.analysis.headings import FIELD_LABEL, build_sections, is_beside
 from lintel.ai.rule_based.analysis.paragraphs import Paragraph, build_paragraphs
+from lintel.ai.rule_based.analysis.ratings import is_rating
 from lintel.ai.rule_based.analysis.sentences import Sentence, SentenceKind, classify_sentences
-from lintel.ai.rule_based.analysis.vocabulary import FIELD_LABEL
 from lintel.extraction.models import Page
 
-MIN_SUBITEM_INDENT = 8
 MAX_FOLLOW_UP_DEFECT_PROBABILITY = 0.25
+MAX_PARAGRAPH_COUNT = 20
 FOLLOW_UP_KINDS = (SentenceKind.ACTION, SentenceKind.CONSEQUENCE)
 
 
 @dataclass(frozen=True, eq=False)
 class Block:
-    """`headings` run from outermost to nearest. `title` is the one that names the defect."""
-
     paragraphs: tuple[Paragraph, ...]
     sentences: tuple[Sentence, ...]
     headings: tuple[Paragraph, ...]
-    title: Paragraph | None = None
-    is_caption: bool = False
+    """From the outermost to the nearest."""
+    title: Paragraph | None
+    checked_ratings: tuple[str, ...]
+    is_caption: bool
 
     @cached_property
     def text(self) -> str:
@@ -46,44 +47,78 @@ class Block:
     def title_text(self) -> str:
         return self.title.text if self.title else ""
 
+    @property
+    def has_defect_sentence(self) -> bool:
+        return any(sentence.kind is SentenceKind.DEFECT for sentence in self.sentences)
+
 
 def segment_pages(pages: Sequence[Page]) -> list[Block]:
-    sections = build_sections(build_paragraphs(pages))
-    texts = [paragraph.text for section in sections for paragraph in section.paragraphs]
-    sentences = dict(zip(texts, classify_sentences(texts), strict=True))
-    return [block for section in sections for block in _build_blocks(section, sentences)]
-
-
-def _build_blocks(section: Section, sentences: dict[str, tuple[Sentence, ...]]) -> list[Block]:
+    """Return the report's blocks in reading order, followed by its photo captions."""
     blocks: list[Block] = []
     captions: list[Block] = []
-    for paragraph in section.paragraphs:
-        block = Block((paragraph,), sentences[paragraph.text], section.headings)
-        if is_caption(paragraph):
-            captions.append(replace(block, is_caption=True))
-        elif not blocks:
-            blocks.append(replace(block, title=section.title))
-        elif _continues_block(blocks[-1], block):
+    for block in _build_paragraph_blocks(pages):
+        if block.is_caption:
+            captions.append(replace(block, title=None))
+        elif blocks and _continues_block(blocks[-1], block):
             blocks[-1] = _join_blocks(blocks[-1], block)
         else:
             blocks.append(block)
     return blocks + captions
 
 
+def _build_paragraph_blocks(pages: Sequence[Page]) -> list[Block]:
+    sections = build_sections(build_paragraphs(pages))
+    sentences = classify_sentences(item.text for section in sections for item in section.paragraphs)
+    checked_ratings = read_check_marks(pages)
+    return [
+        Block(
+            paragraphs=(paragraph,),
+            sentences=sentences[paragraph.text],
+            headings=section.headings,
+            title=section.title if index == 0 else None,
+            checked_ratings=checked_ratings.get(paragraph.first_line, ()),
+            is_caption=is_caption(paragraph),
+        )
+        for section in sections
+        for index, paragraph in enumerate(section.paragraphs)
+    ]
+
+
 def _continues_block(previous: Block, block: Block) -> bool:
-    paragraph = block.first_paragraph
-    if FIELD_LABEL.match(paragraph.text):
-        return True
-    if paragraph.marker and previous.first_paragraph.marker:
+    """Return whether `block`, a single paragraph, is part of the remark that `previous` starts."""
+    opening, paragraph = previous.first_paragraph, block.first_paragraph
+    if (
+        block.page_number > previous.page_number + 1
+        or len(previous.paragraphs) >= MAX_PARAGRAPH_COUNT
+    ):
         return False
-    if previous.title:
-        return block.page_number - previous.page_number <= 1
+    if new_headings := [item for item in block.headings if item not in previous.headings]:
+        return all(is_rating(item.text) for item in new_headings) and _is_follow_up(block)
+    if FIELD_LABEL.match(paragraph.text) or FIELD_LABEL.fullmatch(previous.paragraphs[-1].text):
+        return True
+    if is_beside(opening, paragraph):
+        return previous.has_defect_sentence
+    if paragraph.marker:
+        return paragraph.marker_shape != opening.marker_shape and _is_subitem(previous, block)
+    return previous.title is not None or paragraph.text[0].islower() or _is_follow_up(block)
+
+
+def _is_follow_up(block: Block) -> bool:
     sentence = block.sentences[0]
     return (
-        not paragraph.marker
+        not block.first_paragraph.marker
         and sentence.kind in FOLLOW_UP_KINDS
         and sentence.defect_probability < MAX_FOLLOW_UP_DEFECT_PROBABILITY
     )
+
+
+def _is_subitem(previous: Block, item: Block) -> bool:
+    """Return whether the list item completes a sentence of `previous`, such as "These include:"."""
+    if not any(paragraph.text.endswith(":") for paragraph in previous.paragraphs):
+        return False
+    if item.text[0].islower() or not item.has_defect_sentence:
+        return True
+    return previous.title is not None or previous.first_paragraph.is_numbered
 
 
 def _join_blocks(first: Block, second: Block) -> Block:

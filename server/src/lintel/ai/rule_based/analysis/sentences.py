@@ -1,7 +1,7 @@
 """A classifier of sentences by kind, trained once per process from data/sentences/."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Iterable
 from dataclasses import dataclass
 from enum import StrEnum
 from functools import cache
@@ -11,9 +11,9 @@ from sklearn.feature_extraction.text import TfidfVectorizer
 from sklearn.linear_model import LogisticRegression
 from sklearn.pipeline import Pipeline, make_pipeline
 
+from lintel.ai.catalog.language import stem_word
 from lintel.ai.rule_based.analysis.vocabulary import (
     DATA_DIRECTORY,
-    get_stem,
     get_word_class,
     split_words,
 )
@@ -55,20 +55,20 @@ def split_sentences(text: str) -> list[str]:
     return _SENTENCE_BOUNDARY.split(text)
 
 
-def classify_sentences(texts: Sequence[str]) -> list[tuple[Sentence, ...]]:
-    """Return the classified sentences of each of `texts`."""
-    if not texts:
-        return []
-    split_texts = [split_sentences(text) for text in texts]
-    unique_texts = list({text for parts in split_texts for text in parts})
+def classify_sentences(texts: Iterable[str]) -> dict[str, tuple[Sentence, ...]]:
+    """Map each of `texts` to its classified sentences."""
+    split_texts = {text: split_sentences(text) for text in texts}
+    unique_parts = list({part for parts in split_texts.values() for part in parts})
+    if not unique_parts:
+        return {}
     classifier = train_classifier()
     kinds = [SentenceKind(label) for label in classifier.classes_]
-    rows = classifier.predict_proba(unique_texts).tolist()
+    rows = classifier.predict_proba(unique_parts).tolist()
     sentences = {
-        text: Sentence(text, dict(zip(kinds, row, strict=True)))
-        for text, row in zip(unique_texts, rows, strict=True)
+        part: Sentence(part, dict(zip(kinds, row, strict=True)))
+        for part, row in zip(unique_parts, rows, strict=True)
     }
-    return [tuple(sentences[text] for text in parts) for parts in split_texts]
+    return {text: tuple(sentences[part] for part in parts) for text, parts in split_texts.items()}
 
 
 @cache
@@ -90,7 +90,7 @@ def _extract_features(text: str) -> list[str]:
     """Return stems, word classes, their adjacent pairs, and the classes that a negation covers."""
     words = split_words(text)
     tokens = [get_word_class(word) or word for word in words]
-    features = [f"stem={get_stem(word)}" for word in words]
+    features = [f"stem={stem_word(word)}" for word in words]
     features += [f"{first} {second}" for first, second in pairwise(["^", *tokens, "$"])]
     negation_end = -1
     for index, token in enumerate(tokens):
