@@ -37,14 +37,14 @@ def create_access_token(login_session: LoginSession, *, settings: Settings) -> s
         "sid": str(login_session.id),
         "exp": get_current_time() + timedelta(seconds=settings.access_token_lifetime_seconds),
     }
-    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), algorithm=JWT_ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(settings), algorithm=JWT_ALGORITHM)
 
 
 def decode_access_token(access_token: str, *, settings: Settings) -> AccessTokenClaims:
     try:
         claims = jwt.decode(
             access_token,
-            settings.jwt_secret.get_secret_value(),
+            _load_signing_key(settings),
             algorithms=[JWT_ALGORITHM],
             options={"require": ["exp", "sid"]},
         )
@@ -67,3 +67,7 @@ def parse_login_session_id(refresh_token: str) -> UUID | None:
 
 def hash_refresh_token(refresh_token: str) -> str:
     return hashlib.sha256(refresh_token.encode()).hexdigest()
+
+
+def _load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)

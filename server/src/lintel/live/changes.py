@@ -3,17 +3,15 @@
 import asyncio
 import logging
 
-from asyncpg import PostgresError
 from fastapi import WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
-from redis import RedisError
-from sqlalchemy.exc import SQLAlchemyError
 
 from lintel.auth.dependencies import get_current_user
 from lintel.auth.models import User
 from lintel.auth.rate_limits import limit_live_connections
 from lintel.auth.tokens import AccessTokenClaims, UnauthorizedError, decode_access_token
 from lintel.core.context import Context
+from lintel.core.error_handlers import INFRASTRUCTURE_ERRORS
 from lintel.core.errors import ApiError
 from lintel.core.events import get_user_channel
 from lintel.core.settings import Settings
@@ -36,7 +34,7 @@ async def serve_changes(websocket: WebSocket, *, context: Context) -> None:
             await _forward_until_disconnect(websocket, user=user, settings=context.settings)
     except (UnauthorizedError, ValidationError, TimeoutError):
         await websocket.close(UNAUTHORIZED_CLOSE_CODE, "accessToken is missing, invalid or expired")
-    except (ApiError, OSError, PostgresError, RedisError, SQLAlchemyError) as error:
+    except (ApiError, *INFRASTRUCTURE_ERRORS) as error:
         logger.warning("Closing a WebSocket: %s", error)
         await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 
