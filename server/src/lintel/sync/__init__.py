@@ -1,0 +1,1 @@
+"""What makes a queued offline write safe to send late, or twice."""

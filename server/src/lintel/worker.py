@@ -1,0 +1,45 @@
+"""The entry point of Celery's workers and beat: `celery --app lintel.worker`."""
+
+import asyncio
+
+from lintel.ai.factory import create_ai_provider
+from lintel.core.context import open_context
+from lintel.core.mail import MailError
+from lintel.core.settings import Settings
+from lintel.core.task_queue import CeleryTaskQueue, create_celery
+from lintel.tasks import QUEUED_TASKS, SCHEDULED_TASKS, TaskFunction
+
+TASK_TIME_LIMIT_SECONDS = 3600
+FIRST_RETRY_DELAY_SECONDS = 5
+MAX_RETRY_COUNT = 8
+
+settings = Settings()
+app = create_celery(settings.redis_url)
+task_queue = CeleryTaskQueue(app)
+ai_provider = create_ai_provider(settings)
+
+
+async def call_with_context(function: TaskFunction, arguments: dict[str, object]) -> None:
+    # Connections cannot outlive their event loop, so each task opens and closes its own.
+    async with open_context(settings, task_queue=task_queue, ai_provider=ai_provider) as context:
+        await function(context, **arguments)
+
+
+def register_task(name: str, function: TaskFunction) -> None:
+    @app.task(
+        name=name,
+        time_limit=TASK_TIME_LIMIT_SECONDS,
+        autoretry_for=(MailError,),
+        retry_backoff=FIRST_RETRY_DELAY_SECONDS,
+        max_retries=MAX_RETRY_COUNT,
+    )
+    def run_task(**arguments: object) -> None:
+        asyncio.run(call_with_context(function, arguments))
+
+
+for task_name, function in QUEUED_TASKS.items():
+    register_task(task_name.value, function)
+
+for function, schedule in SCHEDULED_TASKS.items():
+    register_task(function.__name__, function)
+    app.add_periodic_task(schedule, app.signature(function.__name__), name=function.__name__)
