@@ -33,7 +33,9 @@ class Match:
 def find_certain_matches(message: Message) -> list[Match]:
     """Return the matches that can be priced without a confirmation, the most likely first."""
     matches = [match for match in _find_matches(message) if match.is_certain]
-    return [match for match in matches if not any(match.indexes < o.indexes for o in matches)]
+    return [
+        match for match in matches if not any(match.indexes < other.indexes for other in matches)
+    ]
 
 
 def find_related_titles(message: Message) -> list[str]:
@@ -65,8 +67,7 @@ def _create_match(message: Message, renovation: Renovation, occurrence: Occurren
     indexes = frozenset(get_indexes(occurrence))
     role = max(message.tokens[index].role for index in indexes)
     next_index = occurrence[-1].stop
-    own_indexes = indexes.union(*message.find_mentions(renovation.detail_terms))
-    is_head = next_index in own_indexes or not _is_phrase_continued(message, next_index)
+    is_head = next_index in indexes or not _is_phrase_continued(message, next_index)
     return Match(renovation, indexes, role, is_certain=is_head and role >= Role.NEUTRAL)
 
 
@@ -78,27 +79,26 @@ def _is_phrase_continued(message: Message, index: int) -> bool:
 
 def _has_related_parts(message: Message, occurrence: Occurrence) -> bool:
     """Whether the first part, such as "stain", applies to the last part, such as "deck"."""
-    indexes = get_indexes(occurrence)
-    first_token, head_token = (message.tokens[occurrence[i].start] for i in (0, -1))
-    other_nouns = {
-        index: token
-        for index, token in enumerate(message.tokens)
-        if index not in indexes and _is_noun(token.word)
-    }
     if not message.is_in_one_clause(occurrence):
-        # True for "the deck is gray, so we want to stain it".
-        has_own_object = any(
-            t.clause_index == first_token.clause_index for t in other_nouns.values()
-        )
-        is_later_clause = first_token.clause_index > head_token.clause_index
-        is_action = first_token.word in VOCABULARY.action_words
-        return (
-            is_action and is_later_clause and head_token.role <= Role.NEUTRAL and not has_own_object
-        )
-    if head_token.role is Role.LOCATION:
-        # True for "water in the basement", and false for "add a shelf in the bathroom".
-        return not any(indexes[0] < index < indexes[-1] for index in other_nouns)
-    return True
+        return _is_back_reference(message, occurrence[0].start, occurrence[-1].start)
+    indexes = get_indexes(occurrence)
+    # In "add a shelf in the bathroom", what is added is the noun before the preposition.
+    return not any(
+        _is_noun(message.words[index]) and message.words[index + 1] in VOCABULARY.prepositions
+        for index in range(indexes[0], indexes[-1])
+        if index not in indexes
+    )
+
+
+def _is_back_reference(message: Message, verb_index: int, head_index: int) -> bool:
+    """Whether a verb acts on a noun of an earlier clause: "the deck is gray, so stain it"."""
+    verb, head = message.tokens[verb_index], message.tokens[head_index]
+    if verb.word not in VOCABULARY.action_words or verb_index < head_index:
+        return False
+    return head.role <= Role.NEUTRAL and not any(
+        token.clause_index == verb.clause_index and token is not verb and _is_noun(token.word)
+        for token in message.tokens
+    )
 
 
 def _is_noun(word: str) -> bool:
@@ -109,7 +109,7 @@ def _is_noun(word: str) -> bool:
 
 
 def _correct_spelling(word: str) -> str:
-    if len(word) < MIN_MISSPELLING_LENGTH or word in NON_NOUNS:
+    if len(word) < MIN_MISSPELLING_LENGTH or word in NON_NOUNS or word in VOCABULARY.action_words:
         return word
     candidates = sorted(subject for subject in _get_subject_words() if subject[0] == word[0])
     result = process.extractOne(word, candidates, scorer=OSA.distance, score_cutoff=1)

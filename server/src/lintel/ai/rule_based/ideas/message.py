@@ -39,7 +39,7 @@ class Message:
     def __init__(self, text: str) -> None:
         self.text = text
         self.normalized_text = normalize_text(text)
-        self.words = split_words(self.normalized_text)
+        self.words = _resolve_removal(split_words(self.normalized_text))
         self.tokens = list(_tag_words(self.words))
         self._indexes_by_word: dict[str, list[int]] = defaultdict(list)
         for index, word in enumerate(self.words):
@@ -87,6 +87,13 @@ def get_indexes(occurrence: Occurrence) -> list[int]:
     return sorted(index for span in occurrence for index in span)
 
 
+def _resolve_removal(words: Phrase) -> Phrase:
+    """Read "remove the deck and build a new one" as replacing the deck."""
+    if ("new", "1") not in pairwise(words):
+        return words
+    return tuple("replace" if word == "remove" else word for word in words)
+
+
 def _tag_words(words: Sequence[str]) -> Iterator[Token]:
     role, clause_index, is_replacing = Role.NEUTRAL, 0, False
     for word, next_word in pairwise([*words, ""]):
@@ -107,6 +114,8 @@ def _get_started_role(word: str, next_word: str, *, is_replacing: bool) -> Role 
         return Role.REQUESTED
     if word in VOCABULARY.action_words:
         return Role.ACTION_OBJECT
+    if is_replacing and word == "with":
+        return Role.REPLACEMENT
     if word in VOCABULARY.prepositions and next_word in VOCABULARY.determiners | VOCABULARY.rooms:
         return Role.LOCATION
-    return Role.REPLACEMENT if is_replacing and word in ("with", "for") else None
+    return None

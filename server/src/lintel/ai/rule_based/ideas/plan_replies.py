@@ -26,35 +26,54 @@ MAX_SUGGESTION_COUNT = 4
 INTRODUCTION_BY_APPROACH_COUNT = {2: "Two options:", 3: "Three options:"}
 
 
-def create_plan_reply(plan: Plan, previous_plan: Plan | None, message: Message) -> IdeaReply:
-    """`previous_plan` is the same renovation before `message`, or None if `message` starts it."""
-    renovation = plan.renovation
+def create_opening_reply(plan: Plan, message: Message) -> IdeaReply:
+    """Answer the message that started `plan`."""
     other_titles = get_unique_titles(
         match for match in find_certain_matches(message) if not is_about_plan(plan, message, match)
     )
-    sentences = answer_renovation_questions(renovation, message)
-    if previous_plan is None:
-        suffix = " first, as I take one project at a time" if other_titles else ""
-        sentences.insert(0, f"Let's price {renovation.subject}{suffix}.")
+    suffix = " first, as I take one project at a time" if other_titles else ""
+    introduction = f"Let's price {plan.renovation.subject}{suffix}."
+    sentences = [introduction, *answer_renovation_questions(plan.renovation, message)]
+    if question := plan.open_question:
+        return _create_question_reply(plan, question, sentences)
+    proposal = create_plan_proposal(plan)
+    sentences += _describe_proposal(proposal, plan, Plan(plan.renovation), message)
+    return _create_proposal_reply(plan, proposal, sentences, other_titles)
 
-    proposal = None
+
+def create_follow_up_reply(plan: Plan, previous_plan: Plan, message: Message) -> IdeaReply:
+    sentences = answer_renovation_questions(plan.renovation, message)
+    if plan == previous_plan:
+        sentences += _describe_size_limits(plan, message)
     if question := plan.open_question:
         if plan == previous_plan and not sentences:
-            sentences.append(_describe_size_limits(plan, message) or "Sorry, I didn't catch that.")
-        sentences.append(question.text)
-        suggested_replies = [*_get_answers(question), UNSURE_REPLY]
-    else:
-        proposal = create_plan_proposal(plan)
-        sentences += _describe_proposal(proposal, plan, previous_plan or Plan(renovation), message)
-        suggested_replies = (
-            other_titles + [RESIZE_REPLY] * bool(renovation.size) + FOLLOW_UP_REPLIES
-        )
+            sentences = ["Sorry, I didn't catch that."]
+        return _create_question_reply(plan, question, sentences)
+    proposal = create_plan_proposal(plan)
+    sentences += _describe_proposal(proposal, plan, previous_plan, message)
+    if not sentences:
+        sentences = [describe_unchanged_proposal(proposal.title, message)]
+    return _create_proposal_reply(plan, proposal, sentences, other_titles=[])
+
+
+def _create_question_reply(
+    plan: Plan, question: SizeQuestion | ChoiceQuestion, sentences: list[str]
+) -> IdeaReply:
     return IdeaReply(
-        reply=" ".join(sentences)
-        or _describe_size_limits(plan, message)
-        or describe_unchanged_proposal(message),
+        reply=" ".join([*sentences, question.text]),
+        suggested_replies=[*_get_answers(question), UNSURE_REPLY],
+        idea_title=plan.renovation.title,
+    )
+
+
+def _create_proposal_reply(
+    plan: Plan, proposal: Proposal, sentences: list[str], other_titles: list[str]
+) -> IdeaReply:
+    resize_replies = [RESIZE_REPLY] if plan.size else []
+    suggested_replies = [*other_titles, *resize_replies, *FOLLOW_UP_REPLIES]
+    return IdeaReply(
+        reply=" ".join(sentences),
         suggested_replies=suggested_replies[:MAX_SUGGESTION_COUNT],
-        idea_title=renovation.title,
         proposal=proposal,
     )
 
@@ -89,13 +108,13 @@ def _describe_proposal(
     return sentences
 
 
-def _describe_size_limits(plan: Plan, message: Message) -> str | None:
+def _describe_size_limits(plan: Plan, message: Message) -> list[str]:
     """Return the reason why the size in `message` was not used, if it has such a size."""
     question = plan.renovation.size
     if question is None:
-        return None
+        return []
     text = add_implied_unit(message.normalized_text, question)
     if not find_sizes(text, question) or parse_size(text, question):
-        return None
+        return []
     minimum, maximum = (format_size(limit, question) for limit in question.limits)
-    return f"I can only price this from {minimum} to {maximum}."
+    return [f"I can only price this from {minimum} to {maximum}."]

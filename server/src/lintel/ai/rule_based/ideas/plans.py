@@ -37,14 +37,14 @@ def update_plan(plan: Plan, message: Message, *, is_first_message: bool) -> Plan
     asked_question = None if is_first_message else plan.open_question
     size_question, choice_question = plan.renovation.size, plan.renovation.choice
     if choice_question:
-        plan = _update_option(plan, message, choice_question, asked_question is choice_question)
-    if size_question:
-        accepts_bare_number = not is_first_message and not isinstance(
-            asked_question, ChoiceQuestion
+        plan = _update_option(
+            plan, message, choice_question, was_asked=asked_question is choice_question
         )
-        plan = _update_size(plan, message, size_question, accepts_bare_number)
-        if plan.size is None and asked_question is size_question:
-            plan = _assume_size(plan, message, size_question)
+    has_answered_choice = isinstance(asked_question, ChoiceQuestion) and plan.option is not None
+    if size_question and is_first_message:
+        plan = replace(plan, size=parse_size(message.normalized_text, size_question) or plan.size)
+    elif size_question and not has_answered_choice:
+        plan = _update_size(plan, message, size_question)
     return replace(
         plan,
         preferred_approach=_find_approach(plan.renovation, message) or plan.preferred_approach,
@@ -52,19 +52,20 @@ def update_plan(plan: Plan, message: Message, *, is_first_message: bool) -> Plan
     )
 
 
-def _update_size(
-    plan: Plan, message: Message, question: SizeQuestion, accepts_bare_number: bool
-) -> Plan:
-    text = message.normalized_text
-    # Once there is a size, "the vinyl one" is no count.
-    is_pronoun = plan.size is not None and "one" in message.text.lower().strip(".!?").split()
-    if accepts_bare_number and not is_pronoun:
-        text = add_implied_unit(text, question)
-    if size := parse_size(text, question):
+def _update_size(plan: Plan, message: Message, question: SizeQuestion) -> Plan:
+    size = parse_size(add_implied_unit(message.normalized_text, question), question)
+    if size and (plan.size is None or _has_explicit_size(message)):
         return replace(plan, size=size, is_size_assumed=False)
-    if accepts_bare_number and message.has_mention(INTENTS.resize):
-        return replace(plan, size=None)
-    return plan
+    if plan.size is None:
+        return _assume_size(plan, message, question)
+    return replace(plan, size=None) if message.has_mention(INTENTS.resize) else plan
+
+
+def _has_explicit_size(message: Message) -> bool:
+    """False for "the vinyl one" and "what about the window trim", which are no counts of 1."""
+    words = message.words
+    has_number = any(word[0].isdigit() and word != "1" for word in words) or words[:1] == ("1",)
+    return has_number or message.has_mention(INTENTS.extent)
 
 
 def _assume_size(plan: Plan, message: Message, question: SizeQuestion) -> Plan:
@@ -77,7 +78,9 @@ def _assume_size(plan: Plan, message: Message, question: SizeQuestion) -> Plan:
     return plan
 
 
-def _update_option(plan: Plan, message: Message, question: ChoiceQuestion, was_asked: bool) -> Plan:
+def _update_option(
+    plan: Plan, message: Message, question: ChoiceQuestion, *, was_asked: bool
+) -> Plan:
     if was_asked and message.has_mention(INTENTS.uncertainty):
         return replace(plan, option=question.options[0], is_option_assumed=True)
 
@@ -90,9 +93,9 @@ def _update_option(plan: Plan, message: Message, question: ChoiceQuestion, was_a
         )
 
     option = max(question.options, key=score_option)
-    return (
-        replace(plan, option=option, is_option_assumed=False) if any(score_option(option)) else plan
-    )
+    if not any(score_option(option)):
+        return plan
+    return replace(plan, option=option, is_option_assumed=False)
 
 
 def _measure_longest_mention(message: Message, terms: list[str]) -> int:

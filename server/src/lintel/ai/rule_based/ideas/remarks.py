@@ -56,13 +56,10 @@ def describe_budget_fit(proposal: Proposal, budget: int) -> str:
     return f"${budget:,} {', and '.join(clauses)}."
 
 
-def describe_unchanged_proposal(message: Message) -> str:
+def describe_unchanged_proposal(title: str, message: Message) -> str:
     if message.has_mention(INTENTS.thanks):
         return "Glad to help. Choose an option and tap Save as project to keep it."
-    return (
-        "I have no separate price for that, so these ranges are unchanged. "
-        "Mention it when you ask for quotes."
-    )
+    return f"I don't have a price or an answer for that, so the ranges for “{title}” are unchanged."
 
 
 def _get_cheapest_approach(proposal: Proposal) -> Approach:

@@ -53,6 +53,8 @@ class Intents(DataModel):
     danger: list[str]
     defect: list[str]
     renewal: list[str]
+    topic_change: list[str]
+    extent: list[str]
     uncertainty: list[str]
     resize: list[str]
     lowest_cost: list[str]

@@ -42,6 +42,15 @@ HOME = r"(?:house|home|ranch|colonial|bungalow|condo|lot|property)"
 HOME_AREA_PATTERN = re.compile(
     rf"{AREA_PATTERN.pattern}(?: \w+ story)? {HOME}\b|{HOME} is (?:about )?{AREA_PATTERN.pattern}"
 )
+NON_MODIFIER = r"(?:years?|story|ft|foot|inch|an?|the|my|our|and|for|in|on|with)\b"
+MODIFIERS = rf"(?:(?!{NON_MODIFIER})[a-z]+ ){{0,2}}?"
+ITEM_PREFIX = (
+    rf"(?:{NUMBER}(?: of (?:the|my|our))? ?{MODIFIERS}|\b(?:an?|the|my|our) {MODIFIERS}|^|, |and )"
+)
+# A count without its noun: "there are 11 of them", or "new lights, probably 8".
+DETACHED_COUNT_PATTERN = re.compile(
+    r"\d(?= (?:of them|total|in all)\b)|[,.] (?:[a-z]+ ){0,3}\d\d?(?=[.!?]*$)"
+)
 BARE_NUMBER_PATTERN = re.compile(
     rf"(?:[a-z',~ ]*|\D*\d+ ?(?:-|to|or) ?){NUMBER}"
     r"(?: ?(?:ish|or so|of them|total|in all|maybe|i think|instead|please|[,.!?]))*"
@@ -118,16 +127,15 @@ def _get_unit_factor(unit: str, factor_by_pattern: dict[str, float]) -> float:
 def _count_items(text: str, question: SizeQuestion) -> list[float]:
     """Return the total size of the items in "3 small bedrooms and the hallway", if it has any."""
     size_by_noun = {question.unit.lower(): 1, **question.equivalents}
-    modifier = r"(?!(?:years?|story|ft|foot|inch|an?|the|my|our|and|for|in|on|with)\b)[a-z]+ "
-    pattern = (
-        rf"(?:{NUMBER}(?: of (?:the|my|our))?|\b(?:an?|the|my|our)\b) ?(?:{modifier}){{0,2}}?"
-        rf"({'|'.join(size_by_noun)})(s?)\b(?! (?:{HOME}|replacement)\b)"
-    )
+    if question.plural_unit:
+        text = DETACHED_COUNT_PATTERN.sub(rf"\g<0> {question.plural_unit}", text)
+    pattern = rf"{ITEM_PREFIX}({'|'.join(size_by_noun)})(s?)\b(?! (?:{HOME}|replacement)\b)"
+    items = re.findall(pattern, text)
     sizes = [
         float(number or 1) * size_by_noun[noun]
-        for number, noun, plural_suffix in re.findall(pattern, text)
-        # "The windows" gives no count.
+        for number, noun, plural_suffix in items
         if number or not plural_suffix
     ]
-    has_uncounted_items = len(sizes) < len(re.findall(pattern, text))
-    return [sum(sizes)] if sizes and not (has_uncounted_items and question.equivalents) else []
+    # The total of "the bedrooms and the hallway" is unknown.
+    is_partial = len(sizes) < len(items) and not any(number for number, _, _ in items)
+    return [sum(sizes)] if sizes and not is_partial else []

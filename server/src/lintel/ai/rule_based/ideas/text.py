@@ -41,6 +41,7 @@ class Vocabulary(DataModel):
     determiners: frozenset[str]
     rooms: frozenset[str]
     neutral_words: frozenset[str]
+    invariant_words: frozenset[str]
     unpriced_phrases: frozenset[str]
     synonyms: dict[str, list[str]]
 
@@ -74,7 +75,7 @@ def split_words(normalized_text: str) -> tuple[str, ...]:
 
 def singularize_word(word: str) -> str:
     """Remove a plural ending only. A stemmer would confuse "siding" with "side"."""
-    if len(word) <= 3:
+    if len(word) <= 3 or word in VOCABULARY.invariant_words:
         return word
     if word.endswith("ies"):
         return f"{word[:-3]}y"
