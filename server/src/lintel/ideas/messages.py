@@ -16,7 +16,7 @@ from lintel.ideas.models import IdeaConversation
 from lintel.ideas.schemas import MessageRead, ReplyRead
 from lintel.sync.idempotency import add_record, find_record
 
-MAX_MESSAGE_COUNT = 200
+MAX_MESSAGE_COUNT = 100
 
 
 @dataclass(frozen=True, kw_only=True)

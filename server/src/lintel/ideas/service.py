@@ -47,7 +47,8 @@ async def save_as_project(
     if conversation.project_id:
         write.result_id = conversation.project_id
         return await write.get_owned(Project, conversation.project_id)
-    project = await create_project(write, _build_project_body(conversation, approach_index))
+    body = _build_project_body(conversation, approach_index)
+    project = await create_project(write, body, summary="Created from an idea")
     conversation.project_id = project.id
     await write.session.flush()
     await write.session.refresh(project)

@@ -2,8 +2,9 @@
 
 import csv
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator, Sequence, Set
 from dataclasses import dataclass
+from itertools import product
 from pathlib import Path
 
 from lintel.valuation.market import NATIONAL_REGION_CODE
@@ -51,7 +52,19 @@ def read_index_file(path: Path) -> list[IndexRecord]:
             )
     if not records:
         raise IndexFileError(f"No state or national row is {', '.join(SERIES.values())}")
+    _validate_coverage(records.keys())
     return list(records.values())
+
+
+def _validate_coverage(keys: Set[tuple[str, int, int]]) -> None:
+    """FHFA gives every region the same quarters, so a gap means a damaged or missing row."""
+    region_codes = {region_code for region_code, _, _ in keys}
+    quarters = {(year, quarter) for _, year, quarter in keys}
+    for region_code, (year, quarter) in product(sorted(region_codes), sorted(quarters)):
+        if (region_code, year, quarter) not in keys:
+            raise IndexFileError(
+                f"The row for {region_code} {year} Q{quarter} is missing or damaged"
+            )
 
 
 def _read_rows(lines: Sequence[str]) -> Iterator[tuple[int, dict[str, str]]]:
