@@ -14,6 +14,10 @@ def find_title(text):
     [
         ("Off the kitchen we would like a deck", "Build a deck"),
         ("the kitchen needs new counters", "Replace the countertops"),
+        (
+            "the slope behind the house is washing out, add a retaining wall",
+            "Build a retaining wall",
+        ),
         ("kitchen cabinets are dated", "Update the kitchen cabinets"),
         ("add a ceiling fan to each of the bedrooms", "Install ceiling fans"),
     ],

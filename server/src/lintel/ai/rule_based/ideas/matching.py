@@ -79,8 +79,15 @@ def _is_phrase_continued(message: Message, index: int) -> bool:
 
 def _has_related_parts(message: Message, occurrence: Occurrence) -> bool:
     """Whether the first part, such as "stain", applies to the last part, such as "deck"."""
+    first_index, head_index = occurrence[0].start, occurrence[-1].start
     if not message.is_in_one_clause(occurrence):
-        return _is_back_reference(message, occurrence[0].start, occurrence[-1].start)
+        return _is_back_reference(message, first_index, head_index)
+    # A verb does not act on a location before it: "the slope behind the house is washing out".
+    is_after_location = (
+        first_index > head_index and message.tokens[head_index].role is Role.LOCATION
+    )
+    if is_after_location and message.words[first_index] in VOCABULARY.action_words:
+        return False
     indexes = get_indexes(occurrence)
     # In "add a shelf in the bathroom", what is added is the noun before the preposition.
     return not any(
