@@ -34,7 +34,9 @@ def find_certain_matches(message: Message) -> list[Match]:
     """Return the matches that can be priced without a confirmation, the most likely first."""
     matches = [match for match in _find_matches(message) if match.is_certain]
     return [
-        match for match in matches if not any(match.indexes < other.indexes for other in matches)
+        match
+        for match in matches
+        if not any(_is_subsumed(message, match, other) for other in matches)
     ]
 
 
@@ -69,6 +71,17 @@ def _create_match(message: Message, renovation: Renovation, occurrence: Occurren
     next_index = occurrence[-1].stop
     is_head = next_index in indexes or not _is_phrase_continued(message, next_index)
     return Match(renovation, indexes, role, is_certain=is_head and role >= Role.NEUTRAL)
+
+
+def _is_subsumed(message: Message, match: Match, other: Match) -> bool:
+    """Whether `other` is more specific, as "retaining wall" is than "wall" or "add + wall"."""
+    if match.indexes.isdisjoint(other.indexes):
+        return False
+    own_indexes, other_indexes = (
+        {index for index in indexes if message.words[index] not in VOCABULARY.request_words}
+        for indexes in (match.indexes, other.indexes)
+    )
+    return match.indexes < other.indexes or own_indexes < other_indexes
 
 
 def _is_phrase_continued(message: Message, index: int) -> bool:
