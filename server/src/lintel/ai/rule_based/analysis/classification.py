@@ -3,6 +3,8 @@
 import re
 from collections import defaultdict
 from collections.abc import Sequence
+from enum import Enum, auto
+from functools import lru_cache
 
 import numpy as np
 from numpy.typing import NDArray
@@ -11,9 +13,9 @@ from sklearn.linear_model import Ridge
 
 from lintel.ai.rule_based.analysis.headings import get_style
 from lintel.ai.rule_based.analysis.paragraphs import ends_sentence
-from lintel.ai.rule_based.analysis.ratings import is_rating
+from lintel.ai.rule_based.analysis.ratings import is_rating, split_label
 from lintel.ai.rule_based.analysis.segmentation import Block
-from lintel.ai.rule_based.analysis.sentences import SentenceKind
+from lintel.ai.rule_based.analysis.sentences import BOILERPLATE_KINDS, SentenceKind
 from lintel.ai.rule_based.analysis.vocabulary import (
     VOCABULARY,
     compile_phrases,
@@ -22,16 +24,29 @@ from lintel.ai.rule_based.analysis.vocabulary import (
 )
 
 MIN_SCORE = 0.45
-LAYOUT_WEIGHT = 0.55
-LAYOUT_REGULARIZATION = 5
-SENTENCE_DECAY = 0.75
+LAYOUT_WEIGHT = 0.6
+LAYOUT_REGULARIZATION = 10
 ACTION_WEIGHT = 0.3
-HEADING_WEIGHT = 0.2
+RATING_WEIGHT = 0.25
+BOILERPLATE_WEIGHT = 0.4
 EXCLUDED_FACTOR = 0.5
 FRAGMENT_FACTOR = 0.4
+DECAY = 0.6
+OPENING_LENGTH = 50
+MIN_REMARK_WORD_COUNT = 3
 
+Scores = NDArray[np.float64]
+
+_CHECK_BOX = re.compile(r" (?:X|[^\x00-\x7f\u2013\u2014\u2022]) ")
 _EXCLUDED_HEADING = compile_phrases(VOCABULARY["excluded_headings"])
-_FINDING_HEADING = compile_phrases(VOCABULARY["finding_headings"])
+_FINDING_HEADING = compile_phrases(VOCABULARY["finding_headings"] + VOCABULARY["summary_headings"])
+
+
+class _Context(Enum):
+    NEUTRAL = auto()
+    EXCLUDED = auto()
+    FINDINGS = auto()
+    RATED = auto()
 
 
 def select_findings(blocks: Sequence[Block]) -> list[Block]:
@@ -41,96 +56,108 @@ def select_findings(blocks: Sequence[Block]) -> list[Block]:
     return [block for block, score in zip(blocks, scores, strict=True) if score >= MIN_SCORE]
 
 
-def score_blocks(blocks: Sequence[Block]) -> NDArray[np.float64]:
+def score_blocks(blocks: Sequence[Block]) -> Scores:
     wording_scores = np.array([_score_wording(block) for block in blocks])
     layout_scores = _score_layout(blocks, wording_scores)
     return LAYOUT_WEIGHT * layout_scores + (1 - LAYOUT_WEIGHT) * wording_scores
 
 
 def _score_wording(block: Block) -> float:
-    """Return a score from 0 to 1. A finding states its defect early, then asks for action."""
-    score = max(
-        sentence.defect_probability * SENTENCE_DECAY**index
-        for index, sentence in enumerate(block.sentences)
-    )
-    score += ACTION_WEIGHT * max(
-        sentence.probabilities[SentenceKind.ACTION] for sentence in block.sentences
-    )
-    if (
-        len(block.sentences) == 1
-        and not ends_sentence(block.text)
-        and not has_word_class(block.text, "defect")
-        and not has_word_class(block.text, "negation")
-    ):
+    """Return a score from 0 to 1, from the block's sentences, title, rating and headings."""
+    score = _score_sentences(block)
+    if _is_fragment(block):
         score *= FRAGMENT_FACTOR
-    if has_word_class(block.title_text, "defect"):
-        score += HEADING_WEIGHT
-    match _get_heading_kind(block):
-        case "excluded":
-            score *= EXCLUDED_FACTOR
-        case "finding":
-            score *= 1 + HEADING_WEIGHT
+    context = _get_context(block)
+    if context is _Context.RATED or has_word_class(block.title_text, "defect"):
+        score += RATING_WEIGHT
+    if context is _Context.EXCLUDED:
+        score *= EXCLUDED_FACTOR
     return min(score, 1)
 
 
-def _get_heading_kind(block: Block) -> str:
-    for text in reversed(block.heading_texts):
-        if _EXCLUDED_HEADING.search(text):
-            return "excluded"
-        if _FINDING_HEADING.search(text) or is_rating(text):
-            return "finding"
-    return "neutral"
+def _is_fragment(block: Block) -> bool:
+    """Return whether the block is a form's label, value or row of options, and not a remark."""
+    if block.title or any(ends_sentence(sentence.text) for sentence in block.sentences):
+        return False
+    return (
+        len(split_words(block.text)) < MIN_REMARK_WORD_COUNT
+        or len(_CHECK_BOX.findall(block.text)) > 1
+        or not has_word_class(block.text, "defect", "negation", "repair", "recommendation")
+    )
 
 
-def _score_layout(
-    blocks: Sequence[Block], wording_scores: NDArray[np.float64]
-) -> NDArray[np.float64]:
+def _score_sentences(block: Block) -> float:
+    """A finding states a defect and asks for action. Boilerplate mentions defects in passing."""
+    defect_score = action_score = 0.0
+    weight = 1.0
+    shares = []
+    for sentence in block.sentences:
+        defect_score = max(defect_score, weight * sentence.defect_probability)
+        action_score = max(action_score, weight * sentence.probabilities[SentenceKind.ACTION])
+        shares.append(sum(sentence.probabilities[kind] for kind in BOILERPLATE_KINDS))
+        weight *= 1 - DECAY * shares[-1]
+    return (defect_score + ACTION_WEIGHT * action_score) * (
+        1 - BOILERPLATE_WEIGHT * sum(shares[1:]) / len(shares)
+    )
+
+
+def _get_context(block: Block) -> _Context:
+    """Return what the nearest informative label or heading says of the block."""
+    label, _ = split_label(block.sentences[0].text)
+    texts = [*block.checked_ratings, label, *reversed(block.heading_texts)]
+    contexts = (_classify_heading(text) for text in texts)
+    return next((item for item in contexts if item is not _Context.NEUTRAL), _Context.NEUTRAL)
+
+
+@lru_cache(maxsize=4096)
+def _classify_heading(text: str) -> _Context:
+    if _EXCLUDED_HEADING.search(text):
+        return _Context.EXCLUDED
+    if is_rating(text):
+        return _Context.RATED
+    return _Context.FINDINGS if _FINDING_HEADING.search(text) else _Context.NEUTRAL
+
+
+def _score_layout(blocks: Sequence[Block], wording_scores: Scores) -> Scores:
     """Return the wording score that each block's layout predicts, fitted on this report alone.
 
     A report sets its findings alike: in red, numbered, under one rating, or repeated in a summary.
     The fit finds which, so an unusually worded finding gains from the others that look like it.
     """
-    page_numbers = defaultdict(set)
-    for block in blocks:
-        page_numbers[_get_opening(block)].add(block.page_number)
     features = [
-        [
-            *_extract_layout_features(block),
-            f"repeated={len(page_numbers[_get_opening(block)]) > 1 and ends_sentence(block.text)}",
-        ]
-        for block in blocks
+        _extract_layout_features(block, is_repeated=is_repeated)
+        for block, is_repeated in zip(blocks, _flag_repeats(blocks), strict=True)
     ]
     matrix = CountVectorizer(analyzer=list, dtype=np.float64).fit_transform(features)
-    return np.asarray(
-        Ridge(alpha=LAYOUT_REGULARIZATION).fit(matrix, wording_scores).predict(matrix)
-    )
+    model = Ridge(alpha=LAYOUT_REGULARIZATION).fit(matrix, wording_scores)
+    return np.asarray(model.predict(matrix))
 
 
-def _get_opening(block: Block) -> str:
-    return "".join(split_words(block.text[:100]))[:50]
+def _flag_repeats(blocks: Sequence[Block]) -> list[bool]:
+    openings = ["".join(split_words(block.text))[:OPENING_LENGTH] for block in blocks]
+    page_numbers = defaultdict(set)
+    for block, opening in zip(blocks, openings, strict=True):
+        page_numbers[opening].add(block.page_number)
+    return [len(page_numbers[opening]) > 1 for opening in openings]
 
 
-def _extract_layout_features(block: Block) -> list[str]:
-    paragraph = block.first_paragraph
+def _extract_layout_features(block: Block, *, is_repeated: bool) -> list[str]:
+    paragraph, headings = block.first_paragraph, block.headings[-2:]
     line = paragraph.lines[-1]
-    style = f"{round(line.font_size)} {line.is_bold} {line.color} {ends_sentence(block.sentences[0].text)}"
-    marker = _get_marker_shape(paragraph.marker)
-    nearest = block.headings[-2:]
-    heading_styles = [
-        (get_style(heading), _get_marker_shape(heading.marker)) for heading in nearest
-    ]
+    is_prose = ends_sentence(block.sentences[0].text) and len(block.text) > 25
+    style = (round(line.font_size), line.is_bold, line.color, is_prose)
+    context = _get_context(block)
     return [
         f"style={style}",
-        f"marker={marker} {style}",
-        f"indent={round(paragraph.first_line.box.left / 10)} {style}",
-        f"page={block.page_number}",
+        f"marker={paragraph.marker_shape} {style}",
+        f"indent={round(paragraph.first_line.box.left, -1)} {style}",
+        f"context={context} {style}",
+        f"heading_styles={[(get_style(item), item.marker_shape) for item in headings]} {style}",
+        *(f"heading={heading.text.lower()} {style}" for heading in headings),
+        *(f"checked={rating}" for rating in block.checked_ratings),
+        f"label={split_label(block.sentences[0].text)[0]}",
+        f"titled={block.title is not None} {context}",
+        f"page={block.page_number} {is_prose}",
+        f"repeated={is_repeated} {is_prose}",
         f"caption={block.is_caption}",
-        f"heading_kind={_get_heading_kind(block)} {style}",
-        f"titled={block.title is not None} {_get_heading_kind(block)}",
-        f"heading_styles={heading_styles} {style}",
-        *(f"heading={heading.text.lower()} {style}" for heading in nearest),
     ]
-
-
-def _get_marker_shape(marker: str) -> str:
-    return re.sub(r"[A-Za-z]+", "A", re.sub(r"\d+", "1", marker))

@@ -1,24 +1,31 @@
-"""A group of blocks to the finding that an owner reads."""
+"""A finding's block and its repeats, to the finding that an owner reads."""
 
 from collections.abc import Sequence
 
 from lintel.ai.catalog import match_repair
+from lintel.ai.rule_based.analysis.fields import build_quote
+from lintel.ai.rule_based.analysis.locations import find_location
+from lintel.ai.rule_based.analysis.prices import find_price
 from lintel.ai.rule_based.analysis.priority import choose_priority
 from lintel.ai.rule_based.analysis.segmentation import Block
-from lintel.ai.schemas import MAX_TITLE_LENGTH, FindingDraft
+from lintel.ai.rule_based.analysis.titles import build_title
+from lintel.ai.schemas import FindingDraft
 
 
 def describe_finding(group: Sequence[Block]) -> FindingDraft:
     block = group[0]
     repair = match_repair(block.text, title=block.title_text, headings=block.heading_texts)
+    price = find_price(" ".join(item.text for item in group))
+    cost_low, cost_high = price or (repair.cost_low, repair.cost_high)
+    quote, page_number = build_quote(block)
     return FindingDraft(
-        title=(block.title_text or block.sentences[0].text)[:MAX_TITLE_LENGTH],
+        title=build_title(block, fallback=repair.title if repair.is_specific else None),
         explanation=repair.explanation,
         priority=choose_priority(group, repair.priority),
         trade=repair.trade,
-        location=None,
-        cost_low=repair.cost_low,
-        cost_high=repair.cost_high,
-        evidence_quote=block.first_paragraph.text,
-        evidence_page=block.page_number,
+        location=find_location(block),
+        cost_low=cost_low,
+        cost_high=cost_high,
+        evidence_quote=quote,
+        evidence_page=page_number,
     )

@@ -6,7 +6,6 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import groupby
 
-from lintel.ai.rule_based.analysis.captions import is_caption
 from lintel.ai.rule_based.analysis.paragraphs import Paragraph, ends_sentence, is_same_row
 from lintel.ai.rule_based.analysis.ratings import is_rating
 from lintel.ai.rule_based.analysis.vocabulary import VOCABULARY, compile_phrases, has_word_class
@@ -34,8 +33,8 @@ class Section:
     paragraphs: tuple[Paragraph, ...]
 
 
-def build_sections(paragraphs: Sequence[Paragraph]) -> list[Section]:
-    all_headings = _find_headings(paragraphs)
+def build_sections(paragraphs: Sequence[Paragraph], captions: set[Paragraph]) -> list[Section]:
+    all_headings = _find_headings(paragraphs) - captions
     title_styles = _find_title_styles(all_headings)
     sections: list[Section] = []
     headings: list[Paragraph] = []
@@ -77,14 +76,14 @@ def is_beside(first: Paragraph, second: Paragraph) -> bool:
 def _is_heading(paragraph: Paragraph, body_size: float) -> bool:
     text, line = paragraph.text, paragraph.first_line
     words = text.split()
-    if len(words) > MAX_HEADING_WORD_COUNT or FIELD_LABEL.match(text) or is_caption(paragraph):
+    if len(words) > MAX_HEADING_WORD_COUNT or FIELD_LABEL.match(text):
         return False
     if line.font_size >= MIN_HEADING_SIZE_RATIO * body_size or text.isupper():
         return True
     if (line.is_bold and line.has_uniform_style) or is_rating(text):
         return True
     if ":" in text:
-        return text.endswith(":") and len(words) <= MAX_LABEL_WORD_COUNT
+        return text.endswith(":") and len(words) <= MAX_LABEL_WORD_COUNT and words[0] != "The"
     is_title_case = not any(word.islower() and len(word) > MAX_PARTICLE_LENGTH for word in words)
     return is_title_case and not has_word_class(text, "defect", "negation")
 
@@ -117,7 +116,7 @@ def _find_title_styles(headings: set[Paragraph]) -> set[Style]:
     """Return the styles in which this report sets the titles of its findings."""
     defect_flags = defaultdict(list)
     for heading in headings:
-        defect_flags[get_style(heading)].append(has_word_class(heading.text, "defect"))
+        defect_flags[get_style(heading)].append(_names_defect(heading))
     return {
         style
         for style, flags in defect_flags.items()
@@ -125,7 +124,11 @@ def _find_title_styles(headings: set[Paragraph]) -> set[Style]:
     }
 
 
+def _names_defect(heading: Paragraph) -> bool:
+    return has_word_class(heading.text, "defect") and not is_rating(heading.text)
+
+
 def _find_title(headings: list[Paragraph], title_styles: set[Style]) -> Paragraph | None:
-    titles = [heading for heading in headings if has_word_class(heading.text, "defect")]
+    titles = [heading for heading in headings if _names_defect(heading)]
     titles = titles or [heading for heading in headings if get_style(heading) in title_styles]
     return titles[-1] if titles else None

@@ -1,4 +1,8 @@
-"""Removal of the findings that a summary or a photo caption repeats."""
+"""Removal of the findings that a summary or a photo caption repeats.
+
+Equal text alone does not make a repeat: inspectors reuse one stock sentence for each bathroom.
+So the summary is located first, at either end of the report, and only its items are merged.
+"""
 
 from collections.abc import Sequence
 
@@ -8,88 +12,107 @@ from sklearn.feature_extraction.text import TfidfVectorizer
 
 from lintel.ai.catalog.language import stem_word
 from lintel.ai.rule_based.analysis.segmentation import Block
-from lintel.ai.rule_based.analysis.vocabulary import (
-    VOCABULARY,
-    compile_phrases,
-    split_words,
-)
+from lintel.ai.rule_based.analysis.vocabulary import VOCABULARY, compile_phrases, split_words
 
-MIN_SUMMARY_COVERAGE = 0.6
-MIN_CAPTION_COVERAGE = 0.25
-MIN_DUPLICATE_COVERAGE = 0.9
-MIN_REPEATED_RATIO = 0.5
-MIN_UNTITLED_SUMMARY_SIZE = 4
-
-Matrix = NDArray[np.float64]
+MIN_TITLED_SUMMARY_COVERAGE = 0.4
+MIN_UNTITLED_SUMMARY_COVERAGE = 0.85
+MIN_CAPTION_COVERAGE = 0.5
+COVERAGE_TOLERANCE = 0.05
+UNMATCHED_ITEM_PENALTY = 0.3
 
 _SUMMARY_HEADING = compile_phrases(VOCABULARY["summary_headings"])
+
+
+class _Comparison:
+    """Pairwise measures of the blocks, in which a rare word weighs more than a common one."""
+
+    def __init__(self, blocks: Sequence[Block]) -> None:
+        self._indexes = {block: index for index, block in enumerate(blocks)}
+        vectorizer = TfidfVectorizer(analyzer=_split_stems, binary=True)
+        contexts = vectorizer.fit_transform(map(_get_context, blocks))
+        texts = vectorizer.transform(f"{block.title_text} {block.text}" for block in blocks)
+        coverage = (texts.power(2) @ contexts.sign().T).toarray()
+        self._coverage: NDArray[np.float64] = np.maximum(coverage, coverage.T)
+        self._similarity: NDArray[np.float64] = (contexts @ contexts.T).toarray()
+
+    def get_coverage(self, rows: Sequence[Block], columns: Sequence[Block]) -> NDArray[np.float64]:
+        """Return the share of one block's words that the other has in its text or headings."""
+        return self._coverage[np.ix_(self._get_indexes(rows), self._get_indexes(columns))]
+
+    def find_original(
+        self, block: Block, body: Sequence[Block], min_coverage: float
+    ) -> Block | None:
+        [coverage] = self.get_coverage([block], body)
+        if coverage.max(initial=0) < min_coverage:
+            return None
+        similarity = self._similarity[self._indexes[block], self._get_indexes(body)]
+        return body[np.argmax(coverage + similarity)]
+
+    def _get_indexes(self, blocks: Sequence[Block]) -> list[int]:
+        return [self._indexes[block] for block in blocks]
 
 
 def merge_repeats(blocks: Sequence[Block]) -> list[list[Block]]:
     """Return a group per finding: its block in the report's body, then those that repeat it."""
     if not blocks:
         return []
-    coverage, similarity = _compare_blocks(blocks)
-    groups = {index: [block] for index, block in enumerate(blocks) if not block.is_caption}
-    while summary := _find_summary(blocks, list(groups), coverage):
-        body = [index for index in groups if index not in summary]
-        for index in summary:
-            originals = [other for other in body if coverage[index, other] >= MIN_SUMMARY_COVERAGE]
-            if originals:
-                original = max(originals, key=similarity[index].__getitem__)
-                groups[original] += groups.pop(index)
-    for index, block in enumerate(blocks):
-        if block.is_caption and not any(
-            abs(blocks[other].page_number - block.page_number) <= 2
-            and coverage[index, other] >= MIN_CAPTION_COVERAGE
-            for other in groups
-        ):
-            groups[index] = [block]
-    return [groups[index] for index in sorted(groups)]
+    comparison = _Comparison(blocks)
+    groups = {block: [block] for block in blocks if not block.is_caption}
+    for step in (1, -1):
+        for repeat, original in _match_summary(list(groups)[::step], comparison).items():
+            groups[original] += groups.pop(repeat)
+    for block in blocks:
+        if block.is_caption and not _illustrates_finding(block, list(groups), comparison):
+            groups[block] = [block]
+    return sorted(groups.values(), key=lambda group: group[0].page_number)
 
 
-def _compare_blocks(blocks: Sequence[Block]) -> tuple[Matrix, Matrix]:
-    vectorizer = TfidfVectorizer(analyzer=_get_stems, binary=True)
-    contexts = vectorizer.fit_transform(
-        " ".join(
-            [
-                *(f"{h.marker} {h.text}" for h in block.headings),
-                block.first_paragraph.marker,
-                block.text,
-            ]
-        )
-        for block in blocks
+def _match_summary(blocks: list[Block], comparison: _Comparison) -> dict[Block, Block]:
+    """Map each item of the summary that `blocks` starts with, if any, to its original."""
+    min_coverage = MIN_TITLED_SUMMARY_COVERAGE
+    coverage = comparison.get_coverage(blocks, blocks)
+    np.fill_diagonal(coverage, 0)
+    # Only a block's closest matches count, or similar findings would extend the summary.
+    coverage[coverage < coverage.max(axis=1, keepdims=True, initial=0) - COVERAGE_TOLERANCE] = 0
+    size = _find_summary_size(blocks, coverage >= min_coverage)
+    if not any(map(_has_summary_heading, blocks[:size])):
+        min_coverage = MIN_UNTITLED_SUMMARY_COVERAGE
+        size = _find_summary_size(blocks, coverage >= min_coverage)
+    return {
+        block: original
+        for block in blocks[:size]
+        if (original := comparison.find_original(block, blocks[size:], min_coverage))
+    }
+
+
+def _find_summary_size(blocks: list[Block], is_match: NDArray[np.bool_]) -> int:
+    """Return how many leading blocks are best explained as repeats of the rest."""
+    pages = [block.page_number for block in blocks]
+    scores = {0: 0.0}
+    for size in range(1, len(blocks)):
+        if abs(pages[size - 1] - pages[0]) > abs(pages[-1] - pages[size]):
+            break
+        crossing = is_match[:size, size:]
+        match_count = min(crossing.any(axis=1).sum(), crossing.any(axis=0).sum())
+        scores[size] = match_count - UNMATCHED_ITEM_PENALTY * (size - match_count)
+    return max(scores, key=scores.__getitem__)
+
+
+def _has_summary_heading(block: Block) -> bool:
+    return any(_SUMMARY_HEADING.search(heading.text) for heading in block.nearby_headings)
+
+
+def _illustrates_finding(caption: Block, findings: list[Block], comparison: _Comparison) -> bool:
+    """Return False for a caption that is the only statement of its defect."""
+    return (
+        any(0 <= caption.page_number - block.page_number <= 1 for block in findings)
+        or comparison.find_original(caption, findings, MIN_CAPTION_COVERAGE) is not None
     )
-    texts = vectorizer.transform(block.text for block in blocks)
-    coverage = (texts.power(2) @ contexts.sign().T).toarray()
-    return np.maximum(coverage, coverage.T), (contexts @ contexts.T).toarray()
 
 
-def _get_stems(text: str) -> list[str]:
+def _get_context(block: Block) -> str:
+    return " ".join(f"{item.marker} {item.text}" for item in (*block.headings, *block.paragraphs))
+
+
+def _split_stems(text: str) -> list[str]:
     return [stem_word(word) for word in split_words(text)]
-
-
-def _find_summary(blocks: Sequence[Block], indexes: list[int], coverage: Matrix) -> list[int]:
-    is_match = coverage[np.ix_(indexes, indexes)] >= MIN_SUMMARY_COVERAGE
-    best, best_score = [], 0.0
-    for cut in range(1, len(indexes)):
-        if blocks[indexes[cut]].page_number == blocks[indexes[cut - 1]].page_number:
-            continue
-        crossing = is_match[:cut, cut:]
-        front, back = indexes[:cut], indexes[cut:]
-        count = min(crossing.any(axis=1).sum(), crossing.any(axis=0).sum())
-        side = min(
-            front, back, key=lambda side: blocks[side[-1]].page_number - blocks[side[0]].page_number
-        )
-        is_titled = any(
-            _SUMMARY_HEADING.search(text)
-            for index in side[:3]
-            for text in blocks[index].heading_texts
-        )
-        if count >= max(
-            MIN_REPEATED_RATIO * len(side), 1 if is_titled else MIN_UNTITLED_SUMMARY_SIZE
-        ):
-            score = count - 0.01 * len(side)
-            if score > best_score:
-                best, best_score = side, score
-    return best

@@ -27,6 +27,8 @@ _WORD = re.compile(r"[^\W\d_]{2}|\$\d")
 
 @dataclass(frozen=True, eq=False)
 class Paragraph:
+    index: int
+    """The position in the report. Consecutive indexes have no text between them."""
     page: Page
     """The page of the first line."""
     lines: tuple[TextLine, ...]
@@ -61,12 +63,17 @@ def build_paragraphs(pages: Sequence[Page]) -> list[Paragraph]:
     usual_pitch = _measure_pitch(pages)
     paragraphs: list[Paragraph] = []
     for page in pages:
-        page_paragraphs = _build_page_paragraphs(page, usual_pitch)
-        if paragraphs and page_paragraphs and _crosses_page(paragraphs[-1], page_paragraphs[0]):
-            lines = paragraphs[-1].lines + page_paragraphs.pop(0).lines
-            paragraphs[-1] = replace(paragraphs[-1], lines=lines)
-        paragraphs += page_paragraphs
-    return paragraphs
+        for lines in _group_lines(page, usual_pitch):
+            paragraph = Paragraph(len(paragraphs), page, tuple(lines))
+            if (
+                paragraphs
+                and lines[0] is page.lines[0]
+                and _crosses_page(paragraphs[-1], paragraph)
+            ):
+                paragraphs[-1] = replace(paragraphs[-1], lines=(*paragraphs[-1].lines, *lines))
+            else:
+                paragraphs.append(paragraph)
+    return [paragraph for paragraph in paragraphs if _WORD.search(paragraph.text)]
 
 
 def is_same_row(first: TextLine, second: TextLine) -> bool:
@@ -90,15 +97,14 @@ def _measure_pitch(pages: Sequence[Page]) -> float:
     return statistics.median(pitches) if pitches else DEFAULT_PITCH
 
 
-def _build_page_paragraphs(page: Page, usual_pitch: float) -> list[Paragraph]:
+def _group_lines(page: Page, usual_pitch: float) -> list[list[TextLine]]:
     groups: list[list[TextLine]] = []
     for line in page.lines:
         if groups and _continues_paragraph(groups[-1], line, page, usual_pitch):
             groups[-1].append(line)
         else:
             groups.append([line])
-    paragraphs = [Paragraph(page, tuple(group)) for group in groups]
-    return [paragraph for paragraph in paragraphs if _WORD.search(paragraph.text)]
+    return groups
 
 
 def _continues_paragraph(

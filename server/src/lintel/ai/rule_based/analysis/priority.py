@@ -2,7 +2,8 @@
 
 from collections.abc import Sequence
 
-from lintel.ai.rule_based.analysis.ratings import parse_rating
+from lintel.ai.rule_based.analysis.fields import read_fields
+from lintel.ai.rule_based.analysis.ratings import parse_rating, split_label
 from lintel.ai.rule_based.analysis.segmentation import Block
 from lintel.ai.rule_based.analysis.vocabulary import VOCABULARY, compile_phrases
 from lintel.ai.schemas import HIGH_PRIORITIES, Priority
@@ -10,15 +11,27 @@ from lintel.ai.schemas import HIGH_PRIORITIES, Priority
 _WORDING = {
     Priority(name): compile_phrases(phrases) for name, phrases in VOCABULARY["wording"].items()
 }
+_DENIAL = compile_phrases(VOCABULARY["denials"], r"{}(?: \w+){{1,3}}")
 
 
 def choose_priority(group: Sequence[Block], default: Priority) -> Priority:
-    ratings = {parse_rating(text) for block in group for text in block.heading_texts}
-    for priority in Priority:
-        if priority in ratings:
-            return priority
-    text = f"{group[0].title_text} {group[0].text}"
-    for priority, pattern in _WORDING.items():
-        if pattern.search(text) and (priority in HIGH_PRIORITIES or default not in HIGH_PRIORITIES):
-            return priority
-    return default
+    """Return the priority of the finding whose block and repeats are `group`."""
+    ratings = {parse_rating(label) for label in _list_labels(group)}
+    text = _DENIAL.sub("", f"{group[0].title_text}. {group[0].text}")
+    wordings = {priority for priority, pattern in _WORDING.items() if pattern.search(text)}
+    # A passing "minor" or "monitor" must not outrank a rating or hide a known hazard.
+    if any(ratings) or default in HIGH_PRIORITIES:
+        wordings &= set(HIGH_PRIORITIES)
+    return next((priority for priority in Priority if priority in ratings | wordings), default)
+
+
+def _list_labels(group: Sequence[Block]) -> list[str]:
+    """Return every short text that may be a rating of the finding."""
+    # A summary's category, such as "Safety concerns", can span many pages.
+    labels = [text for repeat in group[1:] for text in repeat.heading_texts]
+    for block in group:
+        labels += [heading.text for heading in block.nearby_headings]
+        labels += [sentence.text for sentence in block.sentences]
+        labels += [*block.checked_ratings, *read_fields(block).values()]
+        labels.append(split_label(block.sentences[0].text)[0])
+    return labels

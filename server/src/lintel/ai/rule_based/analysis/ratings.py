@@ -1,6 +1,7 @@
 """The inspector's ratings: short labels such as "Safety hazard" or "Repair or replace"."""
 
 import re
+from itertools import chain
 
 from lintel.ai.rule_based.analysis.vocabulary import VOCABULARY, compile_phrases, split_words
 from lintel.ai.schemas import Priority
@@ -8,20 +9,17 @@ from lintel.ai.schemas import Priority
 _RATINGS = {
     Priority(name): compile_phrases(phrases) for name, phrases in VOCABULARY["ratings"].items()
 }
-_RATING_WORDS = {
-    word
-    for phrases in (*VOCABULARY["ratings"].values(), VOCABULARY["finding_headings"])
-    for phrase in phrases
-    for word in split_words(phrase)
-}
+_ANY_RATING = compile_phrases(chain(VOCABULARY["neutral_ratings"], *VOCABULARY["ratings"].values()))
 _FILLER_WORDS = set(VOCABULARY["rating_fillers"])
 _RUN_IN_LABEL = re.compile(r"(.{3,60}?)(?::|\]| [-\u2013\u2014]) +(.+)")
 
 
 def is_rating(text: str) -> bool:
     """Return whether `text` is only a rating: "Safety issue" is, and "Safety glass" is not."""
-    words = {word for word in split_words(text) if word.isalpha()} - _FILLER_WORDS
-    return bool(words) and words <= _RATING_WORDS
+    remainder, rating_count = _ANY_RATING.subn("", text)
+    return rating_count > 0 and all(
+        word.isdigit() or word in _FILLER_WORDS for word in split_words(remainder)
+    )
 
 
 def parse_rating(text: str) -> Priority | None:

@@ -4,17 +4,21 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from functools import cached_property
 
-from lintel.ai.rule_based.analysis.captions import is_caption
+from lintel.ai.rule_based.analysis.captions import find_captions
 from lintel.ai.rule_based.analysis.check_marks import read_check_marks
 from lintel.ai.rule_based.analysis.headings import FIELD_LABEL, build_sections, is_beside
-from lintel.ai.rule_based.analysis.paragraphs import Paragraph, build_paragraphs
+from lintel.ai.rule_based.analysis.paragraphs import Paragraph, build_paragraphs, ends_sentence
 from lintel.ai.rule_based.analysis.ratings import is_rating
-from lintel.ai.rule_based.analysis.sentences import Sentence, SentenceKind, classify_sentences
+from lintel.ai.rule_based.analysis.sentences import (
+    FOLLOW_UP_KINDS,
+    Sentence,
+    SentenceKind,
+    classify_sentences,
+)
 from lintel.extraction.models import Page
 
 MAX_FOLLOW_UP_DEFECT_PROBABILITY = 0.25
 MAX_PARAGRAPH_COUNT = 20
-FOLLOW_UP_KINDS = (SentenceKind.ACTION, SentenceKind.CONSEQUENCE)
 
 
 @dataclass(frozen=True, eq=False)
@@ -44,6 +48,11 @@ class Block:
         return [heading.text for heading in self.headings]
 
     @property
+    def nearby_headings(self) -> list[Paragraph]:
+        """The headings on this page or the one before, which are certain to apply."""
+        return [item for item in self.headings if item.page.number >= self.page_number - 1]
+
+    @property
     def title_text(self) -> str:
         return self.title.text if self.title else ""
 
@@ -67,7 +76,9 @@ def segment_pages(pages: Sequence[Page]) -> list[Block]:
 
 
 def _build_paragraph_blocks(pages: Sequence[Page]) -> list[Block]:
-    sections = build_sections(build_paragraphs(pages))
+    paragraphs = build_paragraphs(pages)
+    captions = find_captions(paragraphs)
+    sections = build_sections(paragraphs, captions)
     sentences = classify_sentences(item.text for section in sections for item in section.paragraphs)
     checked_ratings = read_check_marks(pages)
     return [
@@ -77,7 +88,7 @@ def _build_paragraph_blocks(pages: Sequence[Page]) -> list[Block]:
             headings=section.headings,
             title=section.title if index == 0 else None,
             checked_ratings=checked_ratings.get(paragraph.first_line, ()),
-            is_caption=is_caption(paragraph),
+            is_caption=paragraph in captions,
         )
         for section in sections
         for index, paragraph in enumerate(section.paragraphs)
@@ -97,9 +108,11 @@ def _continues_block(previous: Block, block: Block) -> bool:
     if FIELD_LABEL.match(paragraph.text) or FIELD_LABEL.fullmatch(previous.paragraphs[-1].text):
         return True
     if is_beside(opening, paragraph):
-        return previous.has_defect_sentence
+        return previous.has_defect_sentence or ends_sentence(opening.text)
     if paragraph.marker:
         return paragraph.marker_shape != opening.marker_shape and _is_subitem(previous, block)
+    if all(FIELD_LABEL.match(item.text) for item in previous.paragraphs):
+        return not previous.has_defect_sentence or previous.title is not None
     return previous.title is not None or paragraph.text[0].islower() or _is_follow_up(block)
 
 

@@ -5,23 +5,25 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from enum import StrEnum
 from functools import cache
-from itertools import pairwise
+from itertools import cycle, pairwise
 
-from sklearn.feature_extraction.text import TfidfVectorizer
+from sklearn.feature_extraction.text import CountVectorizer
 from sklearn.linear_model import LogisticRegression
 from sklearn.pipeline import Pipeline, make_pipeline
 
 from lintel.ai.catalog.language import stem_word
 from lintel.ai.rule_based.analysis.vocabulary import (
     DATA_DIRECTORY,
+    VOCABULARY,
+    compile_phrases,
     get_word_class,
     split_words,
 )
 
-INVERSE_REGULARIZATION = 30
 NEGATION_WINDOW = 6
 
-_SENTENCE_BOUNDARY = re.compile(r"(?<=[\w)\"]{2}[.!?])\s+(?=[A-Z(])")
+FILLER_PHRASE = compile_phrases(VOCABULARY["filler_phrases"])
+_SENTENCE_BOUNDARY = re.compile(r"(?<=[\w)\"\u201d]{2}[.!?])\s+(?=[A-Z(])")
 
 
 class SentenceKind(StrEnum):
@@ -35,6 +37,10 @@ class SentenceKind(StrEnum):
     LIMITATION = "limitation"
     ADVICE = "advice"
     TERMS = "terms"
+
+
+FOLLOW_UP_KINDS = (SentenceKind.ACTION, SentenceKind.CONSEQUENCE)
+BOILERPLATE_KINDS = (SentenceKind.LIMITATION, SentenceKind.ADVICE, SentenceKind.TERMS)
 
 
 @dataclass(frozen=True)
@@ -73,11 +79,16 @@ def classify_sentences(texts: Iterable[str]) -> dict[str, tuple[Sentence, ...]]:
 
 @cache
 def train_classifier() -> Pipeline:
-    examples = [(text, kind.value) for kind in SentenceKind for text in _load_examples(kind)]
-    texts, labels = zip(*examples, strict=True)
+    examples = {kind: _load_examples(kind) for kind in SentenceKind}
+    follow_ups = [text for kind in FOLLOW_UP_KINDS for text in examples[kind]]
+    # Inspectors write run-on sentences, and the first clause decides the kind.
+    for kind in (SentenceKind.DEFECT, *BOILERPLATE_KINDS):
+        examples[kind] += [" ".join(pair) for pair in zip(examples[kind], cycle(follow_ups))]
+    texts = [text for kind in SentenceKind for text in examples[kind]]
+    labels = [kind.value for kind in SentenceKind for _ in examples[kind]]
     classifier = make_pipeline(
-        TfidfVectorizer(analyzer=_extract_features, binary=True, use_idf=False),
-        LogisticRegression(C=INVERSE_REGULARIZATION, solver="newton-cg", tol=1e-3),
+        CountVectorizer(analyzer=_extract_features, binary=True),
+        LogisticRegression(solver="newton-cg", tol=1e-3),
     )
     return classifier.fit(texts, labels)
 
@@ -88,7 +99,7 @@ def _load_examples(kind: SentenceKind) -> list[str]:
 
 def _extract_features(text: str) -> list[str]:
     """Return stems, word classes, their adjacent pairs, and the classes that a negation covers."""
-    words = split_words(text)
+    words = split_words(FILLER_PHRASE.sub("", text).replace("and/or", "and"))
     tokens = [get_word_class(word) or word for word in words]
     features = [f"stem={stem_word(word)}" for word in words]
     features += [f"{first} {second}" for first, second in pairwise(["^", *tokens, "$"])]

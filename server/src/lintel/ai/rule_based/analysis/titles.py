@@ -1,0 +1,84 @@
+"""A short title for a finding: the inspector's own, or the statement cut down to a headline."""
+
+import re
+import textwrap
+
+from lintel.ai.catalog.language import read_toml
+from lintel.ai.rule_based.analysis.fields import find_statement
+from lintel.ai.rule_based.analysis.ratings import is_rating, split_label
+from lintel.ai.rule_based.analysis.segmentation import Block
+from lintel.ai.rule_based.analysis.sentences import FILLER_PHRASE
+from lintel.ai.rule_based.analysis.vocabulary import DATA_DIRECTORY, compile_phrases, has_word_class
+
+MAX_HEADLINE_LENGTH = 64
+MAX_SUBJECT_LENGTH = 32
+MIN_HEADLINE_WORD_COUNT = 2
+
+_PHRASES = read_toml(DATA_DIRECTORY / "titles.toml")
+_REPLACEMENTS = {old: new for new, phrases in _PHRASES["replacements"].items() for old in phrases}
+_REPLACED_PHRASE = compile_phrases(_REPLACEMENTS, r"{}(?![/-])")
+_GENERIC_LABEL = compile_phrases(_PHRASES["generic_labels"])
+_OPENING = compile_phrases(_PHRASES["openings"], r"^\W*(?:{}\W*)*")
+_CLAUSE_START = compile_phrases(_PHRASES["clause_starts"], r"[;:] | [-\u2013] | {}")
+_PHRASE_START = compile_phrases(_PHRASES["phrase_starts"], r", | / | {}")
+_DANGLING_END = compile_phrases(_PHRASES["dangling_words"], r"(?:[ ,.;:!/]|{})+$")
+_ACRONYM = compile_phrases(_PHRASES["acronyms"])
+_PARENTHESIS = re.compile(r" ?\([^)]*\)")
+_SEPARATOR = re.compile(r" [-\u2013\u2014\\] |: ")
+
+
+def build_title(block: Block, fallback: str | None) -> str:
+    """Return the title. `fallback` replaces a statement that does not shorten to a headline."""
+    if block.title:
+        headline = ": ".join(_split_heading(block.title.text)[-2:])
+    else:
+        headline = shorten_sentence(find_statement(block))
+    if fallback and not 0 < len(headline) <= MAX_HEADLINE_LENGTH:
+        return fallback
+    headline = textwrap.shorten(headline or block.text, MAX_HEADLINE_LENGTH, placeholder="\u2026")
+    subject = _find_subject(block)
+    if subject and ":" not in headline and not has_word_class(headline, "component", "room"):
+        headline = f"{subject}: {headline[0].lower()}{headline[1:]}"
+    return _ACRONYM.sub(lambda match: match[0].upper(), headline[0].upper() + headline[1:])
+
+
+def shorten_sentence(sentence: str) -> str:
+    """Shorten "The gate was noted to be loose, which is unsafe." to "gate loose"."""
+    label, remainder = split_label(sentence)
+    text = remainder if is_rating(label) or not _states_defect(label) else sentence
+    text = _OPENING.sub("", FILLER_PHRASE.sub("", _PARENTHESIS.sub("", text)))
+    text = next(iter(_list_prefixes(text, _CLAUSE_START)), text)
+    text = _REPLACED_PHRASE.sub(lambda match: _REPLACEMENTS.get(match[0].lower(), ""), text)
+    text = _DANGLING_END.sub("", " ".join(text.split()).replace(" ,", ","))
+    prefixes = [*_list_prefixes(text, _PHRASE_START), text]
+    return next((item for item in reversed(prefixes) if len(item) <= MAX_HEADLINE_LENGTH), text)
+
+
+def _list_prefixes(text: str, boundary: re.Pattern[str]) -> list[str]:
+    """Return the prefixes of `text` that end at a `boundary` and keep its defect, shortest first."""
+    prefixes = (_DANGLING_END.sub("", text[: match.start()]) for match in boundary.finditer(text))
+    has_defect = _states_defect(text)
+    return [
+        prefix
+        for prefix in prefixes
+        if len(prefix.split()) >= MIN_HEADLINE_WORD_COUNT and _states_defect(prefix) == has_defect
+    ]
+
+
+def _states_defect(text: str) -> bool:
+    return has_word_class(text, "defect", "negation")
+
+
+def _split_heading(text: str) -> list[str]:
+    return _SEPARATOR.split(_PARENTHESIS.sub("", text).strip(" :").lower())
+
+
+def _find_subject(block: Block) -> str | None:
+    """Return the nearest label or heading that names a part of the house."""
+    label, _ = split_label(find_statement(block))
+    headings = [item.text for item in block.nearby_headings if item is not block.title]
+    for text in [label, *reversed(headings)]:
+        subject = _GENERIC_LABEL.sub("", _split_heading(text)[-1]).strip(" /0123456789")
+        if len(subject) <= MAX_SUBJECT_LENGTH and has_word_class(subject, "component"):
+            return subject
+    return None
