@@ -1,5 +1,6 @@
 """What a PDF page draws besides its text layer."""
 
+import ctypes
 from collections.abc import Iterable
 from dataclasses import dataclass, field
 
@@ -43,13 +44,28 @@ def _collect_graphics(
                 segment_count = pdfium_c.FPDFPath_CountSegments(handle)
                 graphics.outline_count += segment_count >= MIN_GLYPH_SEGMENT_COUNT
             case pdfium_c.FPDF_PAGEOBJ_IMAGE:
-                bounds = PdfObject(handle, page=page).get_bounds()
-                _add_image_box(graphics.image_boxes, Box(*matrix.on_rect(*bounds)))
+                _add_image_box(graphics.image_boxes, _get_visible_box(handle, matrix, page))
             case pdfium_c.FPDF_PAGEOBJ_FORM:
                 indexes = range(pdfium_c.FPDFFormObj_CountObjects(handle))
                 children = [pdfium_c.FPDFFormObj_GetObject(handle, index) for index in indexes]
                 form_matrix = PdfObject(handle, page=page).get_matrix().multiply(matrix)
                 _collect_graphics(graphics, children, form_matrix, page)
+
+
+def _get_visible_box(handle: pdfium_c.FPDF_PAGEOBJECT, matrix: PdfMatrix, page: PdfPage) -> Box:
+    """Return an image's box within its clipping paths, which is how a PDF crops a photo."""
+    box = Box(*matrix.on_rect(*PdfObject(handle, page=page).get_bounds()))
+    clip_path = pdfium_c.FPDFPageObj_GetClipPath(handle)
+    x, y = ctypes.c_float(), ctypes.c_float()
+    for path_index in range(pdfium_c.FPDFClipPath_CountPaths(clip_path)):
+        points = []
+        for index in range(pdfium_c.FPDFClipPath_CountPathSegments(clip_path, path_index)):
+            segment = pdfium_c.FPDFClipPath_GetPathSegment(clip_path, path_index, index)
+            pdfium_c.FPDFPathSegment_GetPoint(segment, x, y)
+            points.append(matrix.on_point(x.value, y.value))
+        if points:
+            box = box.clip(get_bounding_box(Box(*point, *point) for point in points))
+    return box
 
 
 def _add_image_box(image_boxes: list[Box], box: Box) -> None:

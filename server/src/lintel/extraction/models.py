@@ -87,8 +87,8 @@ class Page:
     needs_ocr: bool = False
     """True if the page shows text that `lines` lacks, because it is an image or outlines."""
     is_readable: bool = True
-    """False if OCR found marks on the page but could not recognize them as text."""
-    rotation_degrees: float = 0
+    """False if the page needed OCR, and OCR found no legible text."""
+    scan_rotation_degrees: float | None = None
     """The counterclockwise rotation that makes a scanned page upright. Boxes include it."""
 
     @property
@@ -105,11 +105,11 @@ class PageCrop:
     """The part of one page that an evidence image shows."""
 
     page_number: int
-    rotation_degrees: float
     box: Box
-    highlights: tuple[Box, ...]
-    masks: tuple[Box, ...]
+    highlights: tuple[Box, ...] = ()
+    masks: tuple[Box, ...] = ()
     """Neighboring content that reaches into `box`, to be painted over."""
+    scan_rotation_degrees: float | None = None
 
 
 @dataclass(frozen=True, slots=True)

@@ -116,5 +116,5 @@ def _merge_recognition(page: Page, recognition: Recognition, lines: list[TextLin
         lines=sort_lines(lines),
         image_boxes=recognition.photo_boxes,
         is_readable=recognition.is_legible,
-        rotation_degrees=recognition.rotation_degrees,
+        scan_rotation_degrees=recognition.rotation_degrees,
     )

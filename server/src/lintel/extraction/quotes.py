@@ -8,7 +8,7 @@ from itertools import accumulate
 
 from rapidfuzz import fuzz
 
-from lintel.extraction.evidence_region import QuotedLine, RegionBuilder
+from lintel.extraction.evidence.region import QuotedLine, RegionBuilder
 from lintel.extraction.models import EvidenceRegion, Page
 from lintel.extraction.running_headers import drop_running_headers
 
@@ -31,7 +31,7 @@ class QuoteLocator:
     """Searches one report's text, without white space, letter case or running headers."""
 
     def __init__(self, pages: Sequence[Page]) -> None:
-        body_pages = drop_running_headers(list(pages))
+        body_pages = drop_running_headers(pages)
         self._region_builder = RegionBuilder(pages, body_pages)
         self._lines = [line for page in body_pages for line in page.lines]
         self._page_numbers = [page.number for page in body_pages for _ in page.lines]

@@ -13,8 +13,7 @@ from PIL import Image
 from lintel.extraction.models import Box
 
 TIMEOUT_SECONDS = 120
-# `clean_page` has inverted light text already, so Tesseract need not retry each poor line.
-COMMAND = ("tesseract", "stdin", "stdout", "--dpi", "220", "-c", "tessedit_do_invert=0", "tsv")
+COMMAND = ("tesseract", "stdin", "stdout", "--dpi", "220", "tsv")
 
 
 @dataclass(frozen=True, slots=True)
