@@ -13,7 +13,8 @@ DATA_DIRECTORY = Path(__file__).parent / "data"
 
 TOKEN_PATTERN = re.compile(r"[a-z0-9]+|[.;:,]")
 NEGATION_PATTERN = re.compile(
-    r"\b(?:(?:not|\w+n['\u2019]t)(?: (?:appear|seem)(?: to)?)?|(?:fails|failed|unable) to|no longer)\b"
+    r"\b(?:(?:not|\w+n['\u2019]t)(?: (?:appear|seem)(?: to)?)?"
+    r"|(?:fails|failed|unable) to|no longer)\b"
 )
 
 
@@ -23,6 +24,7 @@ class Language(BaseModel):
     filler_words: frozenset[str]
     nonfactual_markers: list[str]
     location_prepositions: frozenset[str]
+    generic_components: list[str]
     identifier_words: frozenset[str]
     measure_words: frozenset[str]
     count_words: dict[str, int]

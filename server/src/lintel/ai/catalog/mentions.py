@@ -15,7 +15,9 @@ HEADING_WEIGHT = 0.7
 LOCATION_WEIGHT = 0.65
 # For a term inside a longer one, such as "door" in "garage door".
 NESTED_TERM_WEIGHT = 0.5
+GENERIC_COMPONENT_WEIGHT = 0.88
 
+GENERIC_STEMS = frozenset(map(stem_word, LANGUAGE.generic_components))
 LOCATION_STEMS = frozenset(map(stem_word, LANGUAGE.location_prepositions))
 
 
@@ -52,7 +54,7 @@ class Mentions:
                 if start > 0 and tokens[start - 1] in LOCATION_STEMS:
                     weight *= LOCATION_WEIGHT
                 subject_end = max(subject_end, end)
-                self._add_subject(term, Mention(weight, start))
+                self._add_subject(term, weight, position=start)
 
     def _add_heading(self, tokens: list[str]) -> None:
         subjects = []
@@ -64,7 +66,10 @@ class Mentions:
                 subjects.append(term)
         # A heading that lists several components says less about each of them.
         for term in subjects:
-            self._add_subject(term, Mention(HEADING_WEIGHT / math.cbrt(len(subjects)), position=0))
+            self._add_subject(term, HEADING_WEIGHT / math.cbrt(len(subjects)), position=0)
 
-    def _add_subject(self, term: str, mention: Mention) -> None:
+    def _add_subject(self, term: str, weight: float, position: int) -> None:
+        if term in GENERIC_STEMS:
+            weight *= GENERIC_COMPONENT_WEIGHT
+        mention = Mention(weight, position)
         self.subjects[term] = max(mention, self.subjects.get(term, mention))
