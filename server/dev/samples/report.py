@@ -17,6 +17,7 @@ from dev.samples.typesetting import (
     HEADING,
     ITEM_HEADING,
     LABEL,
+    LABEL_COLUMN_WIDTH,
     MARGIN,
     MUTED_COLOR,
     PAGE_HEIGHT,
@@ -24,12 +25,12 @@ from dev.samples.typesetting import (
     SUBHEADING,
     TITLE,
     Cell,
+    create_details_table,
     create_paragraph,
     create_table,
 )
 
 PICTURE_WIDTH = 150
-LABEL_COLUMN_WIDTH = 130
 PIXELS_PER_POINT = 3
 
 
@@ -127,13 +128,6 @@ def create_scope() -> list[Flowable]:
     for heading, text in REPORT.scope.items():
         flowables += [create_paragraph(heading, SUBHEADING), create_paragraph(text)]
     return flowables
-
-
-def create_details_table(details: dict[str, str]) -> Flowable:
-    rows = [
-        (create_paragraph(name, LABEL), create_paragraph(text)) for name, text in details.items()
-    ]
-    return create_table(rows, first_column_width=LABEL_COLUMN_WIDTH)
 
 
 def create_rating_label(name: str) -> Flowable:

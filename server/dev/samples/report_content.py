@@ -42,3 +42,6 @@ class ReportContent(BaseModel):
 
 
 REPORT = ReportContent.model_validate(read_toml(Path(__file__).with_name("report.toml")))
+FINDINGS_BY_TITLE = {
+    finding.title: finding for section in REPORT.sections for finding in section.findings
+}

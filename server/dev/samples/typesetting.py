@@ -12,6 +12,7 @@ PAGE_WIDTH, PAGE_HEIGHT = LETTER
 # SimpleDocTemplate's default margin plus its frame's padding.
 MARGIN = 78
 CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN
+LABEL_COLUMN_WIDTH = 130
 
 ACCENT_COLOR = HexColor("#1f3a5f")
 MUTED_COLOR = HexColor("#5b6572")
@@ -46,3 +47,10 @@ def create_table(rows: Sequence[tuple[Cell, Cell]], *, first_column_width: float
             ("LINEBELOW", (0, 0), (-1, -1), 0.5, RULE_COLOR),
         ],
     )
+
+
+def create_details_table(details: dict[str, str]) -> Flowable:
+    rows = [
+        (create_paragraph(name, LABEL), create_paragraph(text)) for name, text in details.items()
+    ]
+    return create_table(rows, first_column_width=LABEL_COLUMN_WIDTH)
