@@ -16,6 +16,7 @@ from sqlalchemy import make_url
 from dev.database import SERVER_DIRECTORY, add_database_suffix, drop_database, prepare_database
 from dev.environment import TEST_DATABASE_URL, TEST_REDIS_URL, build_environment
 from dev.mail_server import run_mail_server
+from dev.seed import seed_household
 from dev.stack import Stack
 from lintel.core.error_handlers import INFRASTRUCTURE_ERRORS
 
@@ -45,6 +46,8 @@ def main(
             Stack(environment, host=host, port=port) as stack,
         ):
             stack.wait_until_healthy()
+            if not is_e2e:
+                seed_household(stack.api_url)
             typer.echo(f"Lintel's API is ready at {stack.api_url}")
             while True:
                 time.sleep(POLL_INTERVAL_SECONDS)

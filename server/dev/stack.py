@@ -1,7 +1,7 @@
 """Runs the server's production entry points as child processes."""
 
 import os
-import signal
+import socket
 import subprocess
 import sys
 from collections.abc import Mapping
@@ -10,10 +10,16 @@ from pathlib import Path
 from typing import Self
 
 import httpx
+import psutil
 from tenacity import retry, retry_if_exception_type, stop_after_delay, wait_fixed
 
 STARTUP_TIMEOUT_SECONDS = 60
 SHUTDOWN_TIMEOUT_SECONDS = 5
+
+
+def find_free_port() -> int:
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return int(listener.getsockname()[1])
 
 
 class Stack:
@@ -57,14 +63,16 @@ class Stack:
             [sys.executable, "-m", *self._commands[name]],
             env=self._environment,
             stdin=subprocess.DEVNULL,
-            # Its own process group lets `kill_process` reach a worker's children too.
-            start_new_session=True,
         )
 
     def kill_process(self, name: str) -> None:
         process = self.processes.pop(name)
-        with suppress(ProcessLookupError):
-            os.killpg(process.pid, signal.SIGKILL)
+        if process.poll() is None:
+            children = psutil.Process(process.pid).children(recursive=True)
+            process.kill()
+            for child in children:
+                with suppress(psutil.NoSuchProcess):
+                    child.kill()
         process.wait()
 
     def check_processes(self) -> None:

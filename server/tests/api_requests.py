@@ -1,5 +1,7 @@
 """Requests that many tests send. Keyword arguments are the body's fields, in camelCase."""
 
+from operator import itemgetter
+
 from tests.factories import REPORT_PDF
 
 
@@ -40,6 +42,13 @@ async def get_json(client, path):
 
 async def list_values(client, path, field_name):
     return [row[field_name] for row in await get_json(client, path)]
+
+
+async def list_history(client, *field_names):
+    """Return the named fields of each event of the user's only project."""
+    [project_id] = await list_values(client, "/projects", "id")
+    events = await get_json(client, f"/projects/{project_id}/history")
+    return [itemgetter(*field_names)(event) for event in events]
 
 
 def get_error(response):

@@ -1,6 +1,9 @@
+import asyncio
+import socket
 from contextlib import AsyncExitStack, nullcontext
 
 import pytest
+import uvicorn
 from httpx import ASGITransport, AsyncClient
 
 from dev.database import drop_database, prepare_database
@@ -69,6 +72,18 @@ async def app(context):
     app = create_app(lambda: nullcontext(context))
     async with app.router.lifespan_context(app):
         yield app
+
+
+@pytest.fixture
+async def server_address(app):
+    """Serves the app on loopback, since ASGITransport neither streams nor speaks WebSocket."""
+    config = uvicorn.Config(app, lifespan="off", log_config=None, timeout_graceful_shutdown=5)
+    server = uvicorn.Server(config)
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        task = asyncio.create_task(server.serve(sockets=[listener]))
+        yield f"127.0.0.1:{listener.getsockname()[1]}"
+        server.should_exit = True
+        await task
 
 
 @pytest.fixture

@@ -22,7 +22,9 @@ def build_pdf(*page_texts):
     buffer = io.BytesIO()
     canvas = Canvas(buffer, invariant=True)
     for text in page_texts:
-        canvas.drawString(72, 500, text)
+        text_object = canvas.beginText(72, 500)
+        text_object.textLines(text)
+        canvas.drawText(text_object)
         canvas.showPage()
     canvas.save()
     return buffer.getvalue()

@@ -250,6 +250,9 @@ def upgrade() -> None:
         sa.UniqueConstraint("storage_key", name=op.f("uq_documents_storage_key")),
     )
     op.create_index(op.f("ix_documents_home_id"), "documents", ["home_id"], unique=False)
+    op.create_index(
+        "ix_documents_home_id_uploaded_at", "documents", ["home_id", "uploaded_at"], unique=False
+    )
     op.create_index(op.f("ix_documents_project_id"), "documents", ["project_id"], unique=False)
     op.create_index(
         "ix_documents_search_vector",
@@ -641,6 +644,7 @@ def downgrade() -> None:
     op.drop_table("history_events")
     op.drop_index("ix_documents_search_vector", table_name="documents", postgresql_using="gin")
     op.drop_index(op.f("ix_documents_project_id"), table_name="documents")
+    op.drop_index("ix_documents_home_id_uploaded_at", table_name="documents")
     op.drop_index(op.f("ix_documents_home_id"), table_name="documents")
     op.drop_table("documents")
     op.drop_index(op.f("ix_value_estimates_home_id"), table_name="value_estimates")

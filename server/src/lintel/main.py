@@ -1,11 +1,10 @@
 """The API's entry point: `uvicorn lintel.main:app`."""
 
-from collections.abc import AsyncIterator, Callable, Sequence
+from collections.abc import AsyncIterator, Callable
 from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
-from fastapi.middleware.cors import CORSMiddleware
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from lintel.account.router import router as account_router
@@ -16,7 +15,7 @@ from lintel.core.context import Context, open_context
 from lintel.core.error_handlers import ERROR_HANDLERS
 from lintel.core.health import router as health_router
 from lintel.core.schemas import ErrorResponse
-from lintel.core.settings import CorsSettings, Settings
+from lintel.core.settings import Settings
 from lintel.core.task_queue import CeleryTaskQueue, create_celery
 from lintel.documents.router import router as documents_router
 from lintel.expenses.router import router as expenses_router
@@ -52,7 +51,7 @@ ROUTERS = (
 ContextFactory = Callable[[], AbstractAsyncContextManager[Context]]
 
 
-def create_app(context_factory: ContextFactory, *, cors_origins: Sequence[str] = ()) -> FastAPI:
+def create_app(context_factory: ContextFactory) -> FastAPI:
     """Build the API. `context_factory` supplies its collaborators, and runs at startup."""
 
     @asynccontextmanager
@@ -74,13 +73,6 @@ def create_app(context_factory: ContextFactory, *, cors_origins: Sequence[str] =
         app.include_router(router)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     app.add_middleware(BodyLimitErrorMiddleware)
-    app.add_middleware(
-        CORSMiddleware,
-        allow_origins=cors_origins,
-        allow_methods=["*"],
-        allow_headers=["*"],
-        expose_headers=["Content-Disposition", "Retry-After"],
-    )
     return app
 
 
@@ -90,4 +82,4 @@ def open_configured_context() -> AbstractAsyncContextManager[Context]:
     return open_context(settings, task_queue=task_queue, ai_provider=create_ai_provider(settings))
 
 
-app = create_app(open_configured_context, cors_origins=CorsSettings().cors_origins)
+app = create_app(open_configured_context)

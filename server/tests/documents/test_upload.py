@@ -1,4 +1,6 @@
+import errno
 import io
+from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
@@ -119,6 +121,15 @@ async def test_upload_to_missing_project_leaves_no_file(client, home, context):
     response = await post_document(client, home, projectId=str(uuid4()))
 
     assert (response.status_code, list_stored_keys(context)) == (404, [])
+
+
+async def test_full_disk_is_reported_and_leaves_no_file(client, home, context, monkeypatch):
+    monkeypatch.setattr("os.fsync", Mock(side_effect=OSError(errno.ENOSPC, "No space left")))
+
+    response = await post_document(client, home)
+
+    assert get_error(response) == (507, "storage_full")
+    assert list_stored_keys(context) == []
 
 
 async def test_unauthenticated_upload_is_refused_before_its_body_is_read(anonymous_client):

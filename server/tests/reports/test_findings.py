@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.api_requests import get_error, get_json, list_values
+from tests.api_requests import get_error, get_json, list_history, list_values
 
 
 @pytest.fixture
@@ -129,7 +129,7 @@ async def test_concurrent_add_to_ledger_makes_one_project(client, finding):
     )
 
     assert len({response.json()["id"] for response in responses}) == 1
-    assert await list_values(client, "/projects/history", "summary") == ["Created from a finding"]
+    assert await list_history(client, "summary") == ["Created from a finding"]
 
 
 async def test_project_of_another_finding_is_refused(client, factory, report, project, finding):

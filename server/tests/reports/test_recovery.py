@@ -2,6 +2,7 @@
 
 import asyncio
 from datetime import UTC, datetime
+from unittest.mock import AsyncMock
 from uuid import uuid4
 
 import pytest
@@ -11,7 +12,7 @@ from lintel.reports import tasks
 from lintel.reports.attempts import start_attempt
 from lintel.reports.models import Report
 from lintel.reports.tasks import parse_report, requeue_stuck_reports
-from tests.api_requests import get_json, list_values
+from tests.api_requests import get_json, import_report, list_values
 from tests.fakes import FAUCET_DRAFT, WIRING_DRAFT
 
 
@@ -66,6 +67,14 @@ async def test_task_delivered_again_later_stores_findings_once(client, context, 
     await parse_report(context, report_id=queued_report.id)
 
     assert await get_outcome(client) == ("ready", 2)
+
+
+async def test_import_succeeds_while_broker_is_down(client, home, task_queue):
+    task_queue.enqueue = AsyncMock(side_effect=ConnectionError)
+
+    await import_report(client, home)
+
+    assert await get_outcome(client) == ("queued", 0)
 
 
 async def test_report_whose_task_was_lost_is_parsed(client, context, queued_report, task_queue):

@@ -1,7 +1,14 @@
 import asyncio
 from uuid import uuid4
 
-from tests.api_requests import get_error, get_json, list_values, post_document, post_expense
+from tests.api_requests import (
+    get_error,
+    get_json,
+    list_history,
+    list_values,
+    post_document,
+    post_expense,
+)
 from tests.factories import list_stored_keys
 
 KEY = {"Idempotency-Key": "outbox-row-1"}
@@ -19,7 +26,7 @@ async def test_concurrent_repeats_are_applied_once(client, project):
     await asyncio.gather(*(post_expense(client, project, amount=75, headers=KEY) for _ in range(5)))
 
     assert await list_values(client, "/expenses", "amount") == [75]
-    assert await list_values(client, "/projects/history", "kind") == ["expense_added"]
+    assert await list_history(client, "kind") == ["expense_added"]
 
 
 async def test_repeated_patch_does_not_undo_later_edit(client, project):
@@ -83,6 +90,14 @@ async def test_keys_are_scoped_to_their_user(client, other_client):
     response = await client.post("/homes", json={"nickname": "Mine"}, headers=KEY)
 
     assert response.json()["nickname"] == "Mine"
+
+
+async def test_keys_are_scoped_to_their_route(client, project):
+    await client.post("/homes", json={"nickname": "Cabin"}, headers=KEY)
+
+    response = await post_expense(client, project, headers=KEY)
+
+    assert response.status_code == 201
 
 
 async def test_create_with_existing_id_returns_stored_row(client, project):

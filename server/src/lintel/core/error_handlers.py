@@ -10,6 +10,7 @@ from asyncpg import PostgresError
 from fastapi import Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from kombu.exceptions import OperationalError as BrokerError
 from redis import RedisError
 from sqlalchemy import exc as sqlalchemy_errors
 from starlette.exceptions import HTTPException
@@ -29,6 +30,7 @@ INFRASTRUCTURE_ERRORS = (
     OSError,
     PostgresError,
     RedisError,
+    BrokerError,
     sqlalchemy_errors.DBAPIError,
     sqlalchemy_errors.TimeoutError,
 )
@@ -80,14 +82,14 @@ async def handle_client_disconnect(request: Request, error: ClientDisconnect) ->
 async def handle_infrastructure_error(request: Request, error: Exception) -> JSONResponse:
     logger.error("Request to %s failed", request.url.path, exc_info=error)
     if isinstance(error, OSError) and error.errno in (errno.ENOSPC, errno.EDQUOT):
-        cause = ApiError(ErrorCode.STORAGE_FULL, "no space is left on the server's disk")
+        cause = ApiError(ErrorCode.STORAGE_FULL, "No space is left on the server's disk")
     else:
         cause = ApiError(ErrorCode.SERVICE_UNAVAILABLE, "PostgreSQL, Redis or storage failed")
     return await handle_api_error(request, cause)
 
 
 async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-    return await handle_api_error(request, ApiError(ErrorCode.INTERNAL_ERROR, "unexpected error"))
+    return await handle_api_error(request, ApiError(ErrorCode.INTERNAL_ERROR, "Unexpected error"))
 
 
 ERROR_HANDLERS: dict[int | type[Exception], ErrorHandler] = {

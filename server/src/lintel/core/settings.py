@@ -30,26 +30,18 @@ def validate_rate_limits(value: str) -> str:
 RateLimits = Annotated[str, AfterValidator(validate_rate_limits)]
 
 
-class EnvironmentSettings(BaseSettings):
-    """Each field is read from the environment variable of the same name, in upper case."""
+class DatabaseSettings(BaseSettings):
+    """All that migrations and data imports need."""
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
-
-
-class CorsSettings(EnvironmentSettings):
-    """Read when the app is built, which needs no other setting."""
-
-    cors_origins: list[str] = []
-
-
-class DatabaseSettings(EnvironmentSettings):
-    """All that migrations and data imports need."""
 
     database_url: str = Field(pattern=r"^postgres(ql)?(\+asyncpg)?://")
     database_pool_size: PositiveInt = 10
 
 
 class Settings(DatabaseSettings):
+    """Each field is read from the environment variable of the same name, in upper case."""
+
     redis_url: str = Field(pattern=r"^rediss?://")
     storage_directory: Path
 

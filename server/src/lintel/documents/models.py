@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lintel.core.clock import get_current_time
@@ -24,7 +24,10 @@ class DocumentType(StrEnum):
 
 class Document(HomeEntity):
     __tablename__ = "documents"
-    __table_args__ = (create_search_index("documents"),)
+    __table_args__ = (
+        Index("ix_documents_home_id_uploaded_at", "home_id", "uploaded_at"),
+        create_search_index("documents"),
+    )
 
     project_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("projects.id", ondelete="SET NULL"), index=True

@@ -2,12 +2,11 @@
 
 from collections.abc import Collection, Sequence
 from datetime import date, datetime
-from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lintel.core.events import Resource
-from lintel.core.ownership import select_owned
 from lintel.projects.models import HistoryEvent, HistoryEventKind, Project, ProjectStatus
 from lintel.sync.write import Write
 
@@ -22,11 +21,11 @@ LABEL_BY_FIELD = {
 }
 
 
-async def list_events(
-    session: AsyncSession, *, user_id: UUID, project_id: UUID | None = None
-) -> Sequence[HistoryEvent]:
-    query = select_owned(HistoryEvent, user_id, project_id=project_id).order_by(
-        HistoryEvent.at.desc(), HistoryEvent.sequence_number.desc()
+async def list_events(session: AsyncSession, project: Project) -> Sequence[HistoryEvent]:
+    query = (
+        select(HistoryEvent)
+        .filter_by(project_id=project.id)
+        .order_by(HistoryEvent.at.desc(), HistoryEvent.sequence_number.desc())
     )
     return (await session.scalars(query)).all()
 

@@ -26,12 +26,6 @@ async def create_project(write: ProjectWrite, body: ProjectCreate) -> Project:
     return await service.create_project(write, body)
 
 
-@router.get("/history", response_model=list[HistoryEventRead])
-async def list_history(user: CurrentUser, session: Session) -> Sequence[HistoryEvent]:
-    """List the events of all the user's projects, newest first, for the app's offline cache."""
-    return await history.list_events(session, user_id=user.id)
-
-
 @router.get("/{project_id}", response_model=ProjectRead)
 async def get_project(project: OwnedProject) -> Project:
     return project
@@ -51,8 +45,6 @@ async def delete_project(write: ProjectWrite, project: OwnedProject) -> None:
 
 
 @router.get("/{project_id}/history", response_model=list[HistoryEventRead])
-async def list_project_history(
-    user: CurrentUser, session: Session, project: OwnedProject
-) -> Sequence[HistoryEvent]:
+async def list_project_history(project: OwnedProject, session: Session) -> Sequence[HistoryEvent]:
     """List the project's events, newest first."""
-    return await history.list_events(session, user_id=user.id, project_id=project.id)
+    return await history.list_events(session, project)

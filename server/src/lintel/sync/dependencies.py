@@ -1,9 +1,10 @@
+import hashlib
 from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import Header, Request, Response
+from fastapi import Depends, Header, Request, Response
 from fastapi.responses import JSONResponse
 
 from lintel.auth.dependencies import CurrentUser
@@ -16,7 +17,16 @@ from lintel.sync.write import Write
 
 TOKEN_PATTERN = r"^[!-~]{1,128}$"
 
-IdempotencyKey = Annotated[str | None, Header(alias="Idempotency-Key", pattern=TOKEN_PATTERN)]
+
+async def get_idempotency_key(
+    request: Request,
+    key: Annotated[str | None, Header(alias="Idempotency-Key", pattern=TOKEN_PATTERN)] = None,
+) -> str | None:
+    """Scope the key to its method and path, so that its reuse cannot discard another write."""
+    return key and hashlib.sha256(f"{request.method} {request.url.path} {key}".encode()).hexdigest()
+
+
+IdempotencyKey = Annotated[str | None, Depends(get_idempotency_key)]
 ClientId = Annotated[str | None, Header(alias="X-Client-Id", pattern=TOKEN_PATTERN)]
 
 

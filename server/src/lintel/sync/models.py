@@ -7,7 +7,10 @@ from lintel.core.models import Base
 
 
 class IdempotencyRecord(Base):
-    """Marks the request that carried `key` as applied. Commits together with that request."""
+    """Marks the request that carried `key` as applied, in that request's own transaction.
+
+    Records never expire, because a device may stay offline for any length of time.
+    """
 
     __tablename__ = "idempotency_records"
 
