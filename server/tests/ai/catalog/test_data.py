@@ -42,6 +42,12 @@ def test_no_component_is_its_own_defect(repairs):
     assert [repair.title for repair in repairs if repair.components & repair.defects] == []
 
 
+def test_no_professional_shares_a_stem_with_a_term_of_a_repair():
+    index = load_index()
+
+    assert index.trades_by_professional.keys() & index.specificity.keys() == set()
+
+
 def test_no_term_consists_only_of_filler_words():
     assert "" not in load_index().specificity
 

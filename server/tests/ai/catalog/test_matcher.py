@@ -77,6 +77,10 @@ def test_recommended_general_contractor_does_not_override_a_specialist():
     assert match_repair("The toilet is loose. Call a general contractor.").trade == "Plumber"
 
 
+def test_trade_named_inside_a_defect_is_not_a_recommendation():
+    assert match_repair("The shed has handyman wiring.").trade == "Electrician"
+
+
 def test_component_without_a_known_defect_gives_the_general_repair_of_its_trade():
     match = match_repair("The toilet faces north.")
 

@@ -16,6 +16,18 @@ def test_stated_count_does_not_multiply_a_per_job_range():
     assert (match.cost_low, match.cost_high) == (110, 275)
 
 
+def test_stated_price_replaces_the_range():
+    match = match_repair("Four windows are fogged.", stated_price=(900, 1100))
+
+    assert (match.cost_low, match.cost_high) == (900, 1100)
+
+
+def test_explanation_attributes_a_stated_price_to_the_inspector():
+    match = match_repair("Four windows are fogged.", stated_price=(900, 1100))
+
+    assert match.explanation.endswith("same frame. The range is your inspector's own estimate.")
+
+
 @pytest.mark.parametrize(
     ("text", "expected_ending"),
     [

@@ -6,7 +6,6 @@ from dataclasses import dataclass
 
 from lintel.ai.catalog.index import CatalogIndex, load_index
 from lintel.ai.catalog.mentions import Mentions
-from lintel.ai.catalog.models import Repair
 from lintel.ai.catalog.pricing import compute_price
 from lintel.ai.catalog.scoring import Candidate, score_candidates
 from lintel.ai.schemas import Priority, Trade
@@ -14,6 +13,7 @@ from lintel.ai.schemas import Priority, Trade
 MAX_TEXT_LENGTH = 1000
 MIN_SPECIFIC_SCORE = 0.85
 FULL_CONFIDENCE_SCORE = 2.0
+SECTION_SCORE = 0.85
 
 
 @dataclass(frozen=True)
@@ -32,18 +32,29 @@ class RepairMatch:
         return self.confidence > 0
 
 
-def match_repair(text: str, *, title: str = "", headings: Sequence[str] = ()) -> RepairMatch:
-    """Return the repair that `title` and `text` describe, under the report's `headings`."""
-    index = load_index()
+def match_repair(
+    text: str,
+    *,
+    title: str = "",
+    headings: Sequence[str] = (),
+    stated_price: tuple[int, int] | None = None,
+) -> RepairMatch:
+    """Return the repair that `title` and `text` describe, under the report's `headings`.
+
+    `stated_price` and a trade that `text` recommends override the catalog's.
+    """
     full_text = (text if text.startswith(title) else f"{title}. {text}")[:MAX_TEXT_LENGTH]
-    mentions = Mentions(index, full_text, headings)
-    candidates = score_candidates(index, mentions)
-    best = max(candidates, key=lambda item: (item.has_defect, item.score), default=None)
-    if best and best.has_defect and best.score >= MIN_SPECIFIC_SCORE:
-        trade = select_trade(mentions, default_trade=best.trade)
-        return build_match(best.repair, trade, full_text, score=best.score)
-    trade = select_trade(mentions, default_trade=infer_trade(index, mentions, candidates))
-    return build_match(index.catalogs[trade].general_repair, trade, full_text, score=0)
+    candidate = select_candidate(full_text, headings)
+    price = compute_price(candidate.repair, full_text, stated_price)
+    return RepairMatch(
+        title=candidate.repair.title,
+        trade=candidate.trade,
+        priority=candidate.repair.priority,
+        cost_low=price.cost_low,
+        cost_high=price.cost_high,
+        explanation=f"{candidate.repair.explanation} {price.basis}",
+        confidence=min(1.0, candidate.score / FULL_CONFIDENCE_SCORE),
+    )
 
 
 def find_related_repairs(text: str, *, limit: int) -> list[RepairMatch]:
@@ -51,6 +62,18 @@ def find_related_repairs(text: str, *, limit: int) -> list[RepairMatch]:
     matches = sorted(map(match_repair, text.split(". ")), key=lambda match: -match.confidence)
     matches_by_title = {match.title: match for match in matches if match.is_specific}
     return list(matches_by_title.values())[:limit]
+
+
+def select_candidate(text: str, headings: Sequence[str]) -> Candidate:
+    """Return the best candidate or, if it is weak, the likely trade's general repair."""
+    index = load_index()
+    mentions = Mentions(index, text, headings)
+    candidates = score_candidates(index, mentions)
+    best = max(candidates, key=lambda item: (item.has_defect, item.score), default=None)
+    if best and best.has_defect and best.score >= MIN_SPECIFIC_SCORE:
+        return best._replace(trade=select_trade(mentions, default_trade=best.trade))
+    trade = select_trade(mentions, default_trade=infer_trade(index, mentions, candidates))
+    return Candidate(index.catalogs[trade].general_repair, trade, score=0, has_defect=False)
 
 
 def select_trade(mentions: Mentions, *, default_trade: Trade) -> Trade:
@@ -66,18 +89,5 @@ def infer_trade(index: CatalogIndex, mentions: Mentions, candidates: list[Candid
         scores[candidate.trade] += candidate.score
     for trade, catalog in index.catalogs.items():
         if catalog.sections & mentions.heading_terms:
-            scores[trade] += MIN_SPECIFIC_SCORE
+            scores[trade] += SECTION_SCORE
     return max(scores, key=lambda trade: scores[trade], default=Trade.HANDYMAN)
-
-
-def build_match(repair: Repair, trade: Trade, text: str, *, score: float) -> RepairMatch:
-    price = compute_price(repair, text)
-    return RepairMatch(
-        title=repair.title,
-        trade=trade,
-        priority=repair.priority,
-        cost_low=price.cost_low,
-        cost_high=price.cost_high,
-        explanation=f"{repair.explanation} The range assumes {price.assumption}.",
-        confidence=min(1.0, score / FULL_CONFIDENCE_SCORE),
-    )

@@ -27,6 +27,8 @@ class Mention(NamedTuple):
 
 
 class Mentions:
+    """`subjects` keeps each subject's most prominent mention. A position is a token index."""
+
     def __init__(self, index: CatalogIndex, text: str, headings: Sequence[str]) -> None:
         self.subjects: dict[str, Mention] = {}
         self.positions: dict[str, list[int]] = defaultdict(list)
@@ -41,7 +43,7 @@ class Mentions:
     def _add_text(self, tokens: list[str]) -> None:
         subject_end = professional_end = 0
         for term, start, end in self._index.find_spans(tokens):
-            if term in self._index.trades_by_professional:
+            if term in self._index.trades_by_professional and end > subject_end:
                 self.recommended_trades.append(self._index.trades_by_professional[term])
                 professional_end = end
             if end <= professional_end:

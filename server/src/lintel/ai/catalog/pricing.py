@@ -17,16 +17,19 @@ WORD_PATTERN = re.compile(r"\S*\d\S*|[a-z]+(?:-[a-z]+)*|[.,;:]")
 class Price(NamedTuple):
     cost_low: int
     cost_high: int
-    assumption: str
+    basis: str
 
 
-def compute_price(repair: Repair, text: str) -> Price:
-    if not repair.unit:
-        return Price(repair.cost_low, repair.cost_high, repair.assumption)
-    plural_nouns = LANGUAGE.units[repair.unit]
-    count = find_count(text, plural_nouns) or repair.default_count
-    assumption = f"one {repair.unit}" if count == 1 else f"{count} {plural_nouns[0]}"
-    return Price(repair.cost_low * count, repair.cost_high * count, assumption)
+def compute_price(repair: Repair, text: str, stated_price: tuple[int, int] | None) -> Price:
+    if stated_price:
+        return Price(*stated_price, basis="The range is your inspector's own estimate.")
+    count, assumption = 1, repair.assumption
+    if repair.unit:
+        plural_nouns = LANGUAGE.units[repair.unit]
+        count = find_count(text, plural_nouns) or repair.default_count
+        assumption = f"one {repair.unit}" if count == 1 else f"{count} {plural_nouns[0]}"
+    basis = f"The range assumes {assumption}."
+    return Price(repair.cost_low * count, repair.cost_high * count, basis)
 
 
 def find_count(text: str, plural_nouns: list[str]) -> int | None:
