@@ -5,6 +5,7 @@ import pytest
 from PIL import Image, ImageDraw
 
 from lintel.search.tasks import index_document, requeue_unindexed_documents
+from tests.api_requests import post_document
 from tests.factories import build_pdf
 
 PAST_TIME = datetime(2020, 1, 1, tzinfo=UTC)
@@ -18,19 +19,13 @@ def build_receipt_photo(text):
     return buffer.getvalue()
 
 
-async def upload_receipt(client, home, content):
-    form = {"homeId": str(home.id), "type": "receipt"}
-    response = await client.post("/documents", data=form, files={"file": ("receipt", content)})
-    response.raise_for_status()
-
-
 async def search_pages(client, query):
     response = await client.get("/search", params={"query": query})
     return [result["page"] for result in response.json() if result["kind"] == "document"]
 
 
 async def test_text_of_uploaded_pdf_becomes_searchable(client, home, task_queue, context):
-    await upload_receipt(client, home, build_pdf("Invoice", "One anode rod"))
+    await post_document(client, home, build_pdf("Invoice", "One anode rod"))
 
     await task_queue.run_tasks(context)
 
@@ -39,7 +34,7 @@ async def test_text_of_uploaded_pdf_becomes_searchable(client, home, task_queue,
 
 async def test_text_of_photographed_receipt_becomes_searchable(client, home, task_queue, context):
     photo = build_receipt_photo("Hardware store\nCedar planks 84.00\nGalvanized screws 12.50")
-    await upload_receipt(client, home, photo)
+    await post_document(client, home, photo, type="receipt")
 
     await task_queue.run_tasks(context)
 

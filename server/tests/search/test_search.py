@@ -14,7 +14,7 @@ async def search_titles(client, query):
 
 @pytest.fixture
 def create_indexed_document(factory, home, context):
-    async def create_indexed_document(name, *page_texts):
+    async def create_indexed_document(name, *page_texts, home=home):
         document = await factory.create_document(home, name=name)
         async with context.database.begin() as session:
             await store_document_pages(session, document_id=document.id, page_texts=page_texts)
@@ -119,6 +119,13 @@ async def test_name_match_ranks_above_newer_page_match(client, create_indexed_do
     await create_indexed_document("Survey", "Along the fence")
 
     assert await search_titles(client, "fence") == ["Fence quote", "Survey"]
+
+
+async def test_page_text_is_found_in_every_home(client, factory, user, create_indexed_document):
+    await create_indexed_document("House survey", "Along the fence")
+    await create_indexed_document("Cabin survey", "No fence", home=await factory.create_home(user))
+
+    assert await search_titles(client, "fence") == ["Cabin survey", "House survey"]
 
 
 async def test_edit_is_searchable_at_once(client, project):
