@@ -4,7 +4,9 @@ from contextlib import AsyncExitStack
 
 import pytest
 from websockets.asyncio.client import connect
+from websockets.exceptions import ConnectionClosedError
 
+from lintel.auth.sessions import end_all_sessions
 from lintel.core.events import get_user_channel
 from lintel.live import changes
 
@@ -84,6 +86,18 @@ async def test_revoked_token_closes_socket(open_socket, factory, user, client):
     await websocket.send(json.dumps({"accessToken": access_token}))
 
     assert await receive_close_code(websocket) == 4401
+
+
+async def test_socket_of_revoked_session_gets_no_more_events(
+    ready_socket, create_client, user, context
+):
+    async with context.database.begin() as session:
+        await end_all_sessions(session, user_id=user.id)
+
+    await create_home(await create_client(user), client_id="new-session")
+
+    with pytest.raises(ConnectionClosedError, match="4401"):
+        await receive_event(ready_socket)
 
 
 async def test_socket_without_first_message_times_out(open_socket, monkeypatch):

@@ -67,6 +67,16 @@ async def test_stream_ends_when_home_is_deleted(open_events, client, queued_repo
         assert [event async for event in events if event != first_event] == []
 
 
+async def test_stream_ends_when_its_token_expires(
+    open_events, client, factory, user, queued_report, settings
+):
+    settings.access_token_lifetime_seconds = 2
+    client.headers["Authorization"] = f"Bearer {await factory.create_access_token(user)}"
+
+    async with open_events(queued_report) as events:
+        assert {event["state"] async for event in events} == {"queued"}
+
+
 async def test_idle_stream_holds_no_database_connection(open_events, queued_report, context):
     async with open_events(queued_report) as events:
         await anext(events)

@@ -2,6 +2,7 @@
 
 import asyncio
 import logging
+from collections.abc import Coroutine
 
 from fastapi import WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
@@ -31,9 +32,10 @@ async def serve_changes(websocket: WebSocket, *, context: Context) -> None:
         user = await get_current_user(claims, context)
         await limit_live_connections(user, context)
         async with asyncio.timeout(claims.remaining_seconds):
-            await _forward_until_disconnect(websocket, user=user, settings=context.settings)
+            sender = _forward_changes(websocket, user=user, claims=claims, context=context)
+            await _run_until_disconnect(websocket, sender)
     except (UnauthorizedError, ValidationError, TimeoutError):
-        await websocket.close(UNAUTHORIZED_CLOSE_CODE, "accessToken is missing, invalid or expired")
+        await websocket.close(UNAUTHORIZED_CLOSE_CODE, "accessToken is invalid, expired or revoked")
     except (ApiError, *INFRASTRUCTURE_ERRORS) as error:
         logger.warning("Closing a WebSocket: %s", error)
         await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
@@ -46,27 +48,27 @@ async def _receive_claims(websocket: WebSocket, *, settings: Settings) -> Access
     return decode_access_token(message.access_token, settings=settings)
 
 
-async def _forward_until_disconnect(
-    websocket: WebSocket, *, user: User, settings: Settings
+async def _forward_changes(
+    websocket: WebSocket, *, user: User, claims: AccessTokenClaims, context: Context
 ) -> None:
-    tasks = (
-        asyncio.create_task(_forward_changes(websocket, user=user, settings=settings)),
-        # A handler that only sends would never notice that the client has left.
-        asyncio.create_task(_discard_messages(websocket)),
-    )
+    channel = get_user_channel(user.id)
+    async with open_subscription(channel, settings=context.settings) as subscription:
+        await websocket.send_text(ReadyEvent().model_dump_json())
+        async for message in subscription.listen():
+            # Raises if the session has been revoked since the socket opened.
+            await get_current_user(claims, context)
+            await websocket.send_text(message["data"])
+
+
+async def _run_until_disconnect(websocket: WebSocket, sender: Coroutine[None, None, None]) -> None:
+    """Receive beside `sender`, which alone would never notice that the client has left."""
+    tasks = (asyncio.create_task(sender), asyncio.create_task(_discard_messages(websocket)))
     try:
         await asyncio.gather(*tasks)
     finally:
         for task in tasks:
             task.cancel()
         await asyncio.wait(tasks)
-
-
-async def _forward_changes(websocket: WebSocket, *, user: User, settings: Settings) -> None:
-    async with open_subscription(get_user_channel(user.id), settings=settings) as subscription:
-        await websocket.send_text(ReadyEvent().model_dump_json())
-        async for message in subscription.listen():
-            await websocket.send_text(message["data"])
 
 
 async def _discard_messages(websocket: WebSocket) -> None:

@@ -18,7 +18,7 @@ async def stream_report_progress(
     """Yield the report as JSON now and after each change, until it is ready, failed or deleted."""
     channel = get_report_channel(report_id)
     async with open_subscription(channel, settings=context.settings) as subscription:
-        while claims.remaining_seconds > 0:
+        while (remaining_seconds := claims.remaining_seconds) > 0:
             async with context.database.begin() as session:
                 report = await session.get(Report, report_id)
             if report is None:
@@ -26,4 +26,4 @@ async def stream_report_progress(
             yield ReportRead.model_validate(report).model_dump_json(by_alias=True)
             if report.state in (ReportState.READY, ReportState.FAILED):
                 return
-            await subscription.get_message(timeout=MAX_IDLE_SECONDS)
+            await subscription.get_message(timeout=min(remaining_seconds, MAX_IDLE_SECONDS))
