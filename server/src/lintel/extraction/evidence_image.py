@@ -6,7 +6,7 @@ from PIL import Image, ImageChops
 
 from lintel.extraction.images import encode_jpeg, erase_boxes, rotate_image
 from lintel.extraction.models import EvidenceRegion, PageCrop
-from lintel.extraction.ocr.cleanup import whiten_paper
+from lintel.extraction.ocr.lighting import whiten_paper
 from lintel.extraction.pdfium import render_page
 
 # In pixels. A full-width crop of a US Letter page gets about 1,200, like a phone's screen.

@@ -74,6 +74,10 @@ class TextLine:
     has_uniform_style: bool = True
     """False if the last character differs in weight or color, as after a run-in heading."""
 
+    def is_same_row(self, other: "TextLine") -> bool:
+        overlap = self.box.get_vertical_overlap(other.box)
+        return overlap > min(self.box.height, other.box.height) / 2
+
 
 @dataclass(frozen=True, slots=True)
 class Page:

@@ -1,7 +1,7 @@
 """The entry points of extraction: a PDF or a photo to its text."""
 
 import os
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing
 from dataclasses import replace
@@ -34,9 +34,6 @@ from lintel.extraction.text_layer import read_text_lines
 # Each concurrent page takes about 100 MB, its Tesseract process included.
 OCR_THREAD_COUNT = min(os.cpu_count() or 1, 4)
 
-ProgressCallback = Callable[[int, int], None]
-"""Receives the count of pages read so far and the page count."""
-
 
 def extract_text_layer(path: Path) -> list[Page]:
     """Read the text layer of the PDF at `path`, and flag the pages that need OCR."""
@@ -48,21 +45,26 @@ def extract_text_layer(path: Path) -> list[Page]:
     ]
 
 
-def extract_pages(path: Path, on_progress: ProgressCallback = lambda *_: None) -> list[Page]:
+def extract_pages(path: Path) -> list[Page]:
     """Read the PDF at `path`, with OCR for the pages that need it."""
-    pages = extract_text_layer(path)
+    return add_ocr_text(path, extract_text_layer(path), on_progress=lambda _: None)
+
+
+def add_ocr_text(
+    path: Path, pages: Sequence[Page], *, on_progress: Callable[[int], None]
+) -> list[Page]:
+    """Complete the `pages` that need OCR. `on_progress` receives the count of finished pages."""
     ocr_pages = [page for page in pages if page.needs_ocr]
     text_page_count = len(pages) - len(ocr_pages)
-    on_progress(text_page_count, len(pages))
+    on_progress(text_page_count)
     recognitions = []
     with ThreadPoolExecutor(OCR_THREAD_COUNT) as executor:
         for recognition in executor.map(partial(_recognize_pdf_page, path), ocr_pages):
             recognitions.append(recognition)
-            on_progress(text_page_count + len(recognitions), len(pages))
+            on_progress(text_page_count + len(recognitions))
     styled_lines = assign_styles([recognition.lines for recognition in recognitions])
-    for page, recognition, lines in zip(ocr_pages, recognitions, styled_lines, strict=True):
-        pages[page.number - 1] = _merge_recognition(page, recognition, lines)
-    return pages
+    merged_pages = map(_merge_recognition, ocr_pages, recognitions, styled_lines)
+    return [next(merged_pages) if page.needs_ocr else page for page in pages]
 
 
 def extract_image_text(path: Path) -> str:

@@ -44,15 +44,11 @@ def _group_rows(fragments: Sequence[TextLine]) -> list[list[_SourceLine]]:
     cells = [_SourceLine(line, [index]) for index, line in enumerate(fragments)]
     rows: list[list[_SourceLine]] = []
     for cell in sorted(cells, key=lambda cell: cell.line.box.top + cell.line.box.bottom):
-        if rows and _is_same_row(rows[-1][0].line, cell.line):
+        if rows and cell.line.is_same_row(rows[-1][0].line):
             rows[-1].append(cell)
         else:
             rows.append([cell])
     return [sorted(row, key=lambda cell: cell.line.box.left) for row in rows]
-
-
-def _is_same_row(first: TextLine, second: TextLine) -> bool:
-    return first.box.get_vertical_overlap(second.box) > min(first.box.height, second.box.height) / 2
 
 
 def _join_fragments(row: list[_SourceLine]) -> list[_SourceLine]:

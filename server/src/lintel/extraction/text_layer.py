@@ -20,6 +20,9 @@ MAX_FONT_NAME_BYTES = 128
 LINE_END_HYPHEN = re.compile("[\x02\ufffe]")
 ROW = re.compile("[^\r\n\x02\ufffe]+[\x02\ufffe]?")
 WORD = re.compile(r"[^\s\x00\x01\x03-\x1f]+")
+# A justified line of one word is letter-spaced. A row of symbol-font check boxes looks similar.
+LETTER_SPACED_WORD = re.compile(r"\w( [a-z'.,]){4,}")
+MAX_CHECK_BOX_GLYPH_COUNT = 3
 
 
 def read_text_lines(page: PdfPage) -> list[TextLine]:
@@ -41,6 +44,9 @@ def _read_characters(text_page: PdfTextPage) -> str:
 
 def _clean_text(characters: str) -> str:
     text = LINE_END_HYPHEN.sub("-", " ".join(WORD.findall(characters)))
+    if LETTER_SPACED_WORD.fullmatch(text) and len(set(text.split())) > MAX_CHECK_BOX_GLYPH_COUNT:
+        text = text.replace(" ", "")
+    # Joins surrogate pairs, and replaces a lone surrogate, which UTF-8 cannot encode.
     return text.encode("utf-16", "surrogatepass").decode("utf-16", "replace")
 
 

@@ -8,7 +8,7 @@ from pathlib import Path
 from lintel.ai.provider import AiProvider
 from lintel.ai.schemas import FindingDraft
 from lintel.extraction.models import Page
-from lintel.extraction.pages import extract_pages, extract_text_layer
+from lintel.extraction.pages import add_ocr_text, extract_text_layer
 from lintel.extraction.quotes import QuoteLocator
 from lintel.reports.models import Finding
 
@@ -33,7 +33,7 @@ class Progress:
     parsed_page_count: int = 0
     is_cancelled: bool = False
 
-    def update_count(self, parsed_page_count: int, page_count: int) -> None:
+    def update_count(self, parsed_page_count: int) -> None:
         # A thread cannot be cancelled from outside, so its callback stops it.
         if self.is_cancelled:
             raise asyncio.CancelledError
@@ -54,7 +54,7 @@ def _read_pages(path: Path, is_scanned: bool, progress: Progress) -> list[Page]:
     ocr_page_count = sum(page.needs_ocr for page in pages)
     if ocr_page_count > MAX_INLINE_OCR_PAGE_COUNT and not is_scanned:
         raise OcrQueueRequiredError
-    return extract_pages(path, progress.update_count) if ocr_page_count else pages
+    return add_ocr_text(path, pages, on_progress=progress.update_count)
 
 
 def _build_findings(pages: Sequence[Page], drafts: Sequence[FindingDraft]) -> list[Finding]:

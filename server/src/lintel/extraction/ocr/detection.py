@@ -8,7 +8,7 @@ import numpy as np
 
 from lintel.extraction.images import erase_boxes, rotate_image
 from lintel.extraction.models import Box, Page, TextLine
-from lintel.extraction.ocr.cleanup import STROKE_WINDOW, remove_shadows
+from lintel.extraction.ocr.lighting import MAX_INK_LEVEL, STROKE_WINDOW, remove_shadows
 from lintel.extraction.ocr.skew import measure_line_angle
 from lintel.extraction.pdfium import render_page
 
@@ -20,7 +20,6 @@ MIN_SCAN_AREA_RATIO = 0.5
 MIN_TEXT_IMAGE_WIDTH_RATIO = 0.7
 MIN_TEXT_IMAGE_AREA_RATIO = 0.15
 SAMPLE_LONG_SIDE = 800
-MIN_PAPER_LEVEL = 200
 MIN_TEXT_ROW_EDGE_COUNT = 40
 MAX_BLANK_ROW_EDGE_COUNT = 8
 MIN_TEXT_ROW_COUNT = 3
@@ -79,7 +78,7 @@ def _shows_text(path: Path, page: Page, box: Box) -> bool:
     erase_boxes(image, [line.box for line in page.lines], scale)
     sample = image.crop(box.scale(scale).round_edges()).convert("L")
     sample = rotate_image(sample, measure_line_angle(sample))
-    is_ink = remove_shadows(sample, window=STROKE_WINDOW) < MIN_PAPER_LEVEL
+    is_ink = remove_shadows(sample, window=STROKE_WINDOW) <= MAX_INK_LEVEL
     edge_counts = np.count_nonzero(np.diff(is_ink, axis=1), axis=1)
     # Rows that are neither text nor blank, such as those of ascenders, are left out.
     is_text = edge_counts >= MIN_TEXT_ROW_EDGE_COUNT

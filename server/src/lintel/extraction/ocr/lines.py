@@ -1,15 +1,14 @@
 """Groups Tesseract's words into lines, and measures their size, stroke width and color."""
 
-import colorsys
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import pairwise
 from statistics import fmean, median
 
-import numpy as np
 from PIL import Image
 
-from lintel.extraction.models import BLACK, Box, Color, get_bounding_box
+from lintel.extraction.models import Box, Color, get_bounding_box
+from lintel.extraction.ocr.ink import measure_color, measure_stroke_width, trim_box
 from lintel.extraction.ocr.tesseract import Word
 from lintel.extraction.reading_order import MAX_WORD_GAP_EM
 
@@ -17,15 +16,14 @@ MIN_LINE_CONFIDENCE = 45
 MIN_FRAGMENT_CONFIDENCE = 80
 MAX_FRAGMENT_LENGTH = 3
 STYLE_WORD_COUNT = 2
-MIN_CHROMA = 0.12
-HUE_COUNT = 12
+INK_MARGIN = 2
 
 # Typical proportions of Latin letters, as multiples of the font size.
-ASCENDER_EM = 0.73
-X_HEIGHT_EM = 0.53
+ASCENDER_EM = 0.71
+X_HEIGHT_EM = 0.52
 DESCENDER_EM = 0.21
 LINE_ASCENT_EM = 0.9
-SHORT_CHARACTERS = frozenset("acegmnopqrsuvwxyz.,:;-")
+SHORT_CHARACTERS = frozenset("acegimnopqrsuvwxyz.,:;-")
 DESCENDING_CHARACTERS = frozenset("gjpqy,;()[]")
 
 
@@ -57,9 +55,13 @@ class LineMeasurer:
         return [
             self._measure_line(words)
             for row in rows
-            for words in _split_row(row)
+            for words in _split_row([self._trim_word(word) for word in row])
             if not _is_noise(words)
         ]
+
+    def _trim_word(self, word: Word) -> Word:
+        # Tesseract sometimes gives a word a box that reaches into the lines above and below.
+        return replace(word, box=trim_box(self._text_image, word.box))
 
     def _measure_line(self, words: list[Word]) -> MeasuredLine:
         size = _estimate_font_size(words)
@@ -74,10 +76,10 @@ class LineMeasurer:
         )
 
     def _measure_ink(self, words: list[Word], font_size: float) -> Ink:
-        box = get_bounding_box(word.box for word in words).expand(2)
+        box = get_bounding_box(word.box for word in words).expand(INK_MARGIN)
         color_box = box.scale(self._color_image.width / self._text_image.width)
-        stroke_width = _measure_stroke_width(self._text_image.crop(box.round_edges()))
-        color = _measure_color(self._color_image.crop(color_box.round_edges()))
+        stroke_width = measure_stroke_width(self._text_image.crop(box.round_edges()))
+        color = measure_color(self._color_image.crop(color_box.round_edges()))
         return Ink(stroke_width / font_size, color)
 
 
@@ -111,26 +113,3 @@ def _get_ascent_em(word: Word) -> float:
 
 def _get_descent_em(word: Word) -> float:
     return 0 if DESCENDING_CHARACTERS.isdisjoint(word.text) else DESCENDER_EM
-
-
-def _measure_stroke_width(image: Image.Image) -> float:
-    """Return twice the ink's area divided by its perimeter, in pixels."""
-    levels = np.asarray(image, dtype=np.float32)
-    # A soft threshold halfway between ink and paper, so that blur does not widen the strokes.
-    darkness = (levels.max() - levels) / max(np.ptp(levels), 1)
-    coverage = (4 * darkness - 1.5).clip(0, 1)
-    perimeter = np.hypot(*np.gradient(coverage)).sum()
-    return float(2 * coverage.sum() / max(perimeter, 1))
-
-
-def _measure_color(image: Image.Image) -> Color:
-    """Return BLACK or one of HUE_COUNT colors, so that equal inks compare equal."""
-    pixels = np.asarray(image).reshape(-1, 3)
-    pixels = pixels[pixels.sum(axis=1).argsort()]
-    sample_count = len(pixels) // 8 + 1
-    ink, paper = pixels[:sample_count].mean(axis=0), pixels[-sample_count:].mean(axis=0)
-    hue, saturation, value = colorsys.rgb_to_hsv(*((ink + 1) / (paper + 1)))
-    if saturation * value < MIN_CHROMA:
-        return BLACK
-    red, green, blue = colorsys.hsv_to_rgb(round(hue * HUE_COUNT) / HUE_COUNT, 1, 255)
-    return round(red), round(green), round(blue)

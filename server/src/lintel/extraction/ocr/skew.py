@@ -4,7 +4,8 @@ import numpy as np
 from numpy.typing import NDArray
 from PIL import Image
 
-from lintel.extraction.ocr.cleanup import (
+from lintel.extraction.ocr.lighting import (
+    MAX_INK_LEVEL,
     MIN_PAPER_LEVEL,
     PHOTO_WINDOW,
     STROKE_WINDOW,
@@ -16,7 +17,6 @@ MAX_SKEW_DEGREES = 15
 COARSE_STEP_DEGREES = 0.5
 FINE_STEP_DEGREES = 0.1
 REDUCTION = 3
-MAX_INK_LEVEL = 190
 MAX_SAMPLE_COUNT = 20_000
 
 
@@ -39,7 +39,8 @@ def _find_ink_points(image: Image.Image) -> NDArray[np.intp]:
     """Return the row and column of each dark pixel that is on paper rather than in a photo."""
     is_ink = remove_shadows(image, window=STROKE_WINDOW // 2) <= MAX_INK_LEVEL
     is_paper = remove_shadows(image, window=PHOTO_WINDOW // REDUCTION) >= MIN_PAPER_LEVEL
-    return np.argwhere(is_ink & apply_closing(is_paper, STROKE_WINDOW // REDUCTION))
+    window = STROKE_WINDOW // REDUCTION
+    return np.argwhere(is_ink & apply_closing(is_paper, window, window))
 
 
 def _select_angle(points: NDArray[np.intp], angles: NDArray[np.float64]) -> float:
