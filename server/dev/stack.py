@@ -13,7 +13,7 @@ import httpx
 import psutil
 from tenacity import retry, retry_if_exception_type, stop_after_delay, wait_fixed
 
-STARTUP_TIMEOUT_SECONDS = 60
+STARTUP_TIMEOUT_SECONDS = 180
 SHUTDOWN_TIMEOUT_SECONDS = 5
 
 

@@ -2,12 +2,14 @@ import asyncio
 from contextlib import aclosing
 from importlib import import_module
 from logging.config import fileConfig
+from pathlib import Path
 from typing import Literal
 
 from alembic import context
 from alembic.autogenerate.api import AutogenContext
 from sqlalchemy import Connection
 
+import lintel
 from lintel.core.database import Database
 from lintel.core.models import Base
 from lintel.core.settings import DatabaseSettings
@@ -34,8 +36,9 @@ async def migrate_database(database_url: str) -> None:
         await connection.run_sync(run_migrations)
 
 
-# The API imports every model, which completes `Base.metadata`.
-import_module("lintel.main")
+# A model joins `Base.metadata` when its module is imported.
+for path in Path(lintel.__file__).parent.glob("*/models.py"):
+    import_module(f"lintel.{path.parent.name}.models")
 
 if context.config.config_file_name:
     fileConfig(context.config.config_file_name)

@@ -1,6 +1,6 @@
 import asyncio
 import socket
-from contextlib import AsyncExitStack, nullcontext
+from contextlib import AsyncExitStack, asynccontextmanager, nullcontext
 
 import pytest
 import uvicorn
@@ -67,10 +67,24 @@ async def context(settings, task_queue, ai_provider):
         yield context
 
 
+@pytest.fixture(scope="session")
+def start_app():
+    """Building the routes is slow, so one app is started again with each test's context."""
+    contexts = []
+    app = create_app(lambda: nullcontext(contexts.pop()))
+
+    @asynccontextmanager
+    async def start_app(context):
+        contexts.append(context)
+        async with app.router.lifespan_context(app):
+            yield app
+
+    return start_app
+
+
 @pytest.fixture
-async def app(context):
-    app = create_app(lambda: nullcontext(context))
-    async with app.router.lifespan_context(app):
+async def app(start_app, context):
+    async with start_app(context) as app:
         yield app
 
 

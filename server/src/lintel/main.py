@@ -63,6 +63,9 @@ def create_app(context_factory: ContextFactory) -> FastAPI:
     app = FastAPI(
         title="Lintel",
         version=version("lintel"),
+        # Both pages would load their scripts from a third-party CDN.
+        docs_url=None,
+        redoc_url=None,
         lifespan=run_lifespan,
         exception_handlers={**ERROR_HANDLERS, RepeatedRequestError: handle_repeated_request},
         responses={"default": {"model": ErrorResponse, "description": "Error"}},

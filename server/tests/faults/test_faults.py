@@ -16,6 +16,11 @@ pytestmark = pytest.mark.slow
 MEGABYTE = 1024 * 1024
 
 
+def stop_worker_after_running_tasks(stack):
+    stack.processes["worker"].terminate()
+    stack.processes["worker"].wait()
+
+
 async def test_report_recovers_from_killed_worker(client, home, stack):
     await start_parse(client, home)
 
@@ -60,20 +65,20 @@ async def test_home_deleted_during_parse_leaves_nothing(client, home, stack, cou
     await start_parse(client, home)
 
     response = await client.delete(f"/homes/{home.id}")
-    worker = stack.processes["worker"]
-    worker.terminate()  # Celery finishes the running task before it exits.
-    worker.wait()
+    stop_worker_after_running_tasks(stack)
 
     assert response.status_code == 204
     assert (await get_json(client, "/findings"), count_stored_files()) == ([], 0)
 
 
-async def test_task_delivered_several_times_stores_findings_once(client, home, redis):
+async def test_task_delivered_several_times_stores_findings_once(client, home, redis, stack):
     report = await import_report(client, home, build_long_report())
 
     with create_celery(redis.url) as celery:
         for _ in range(3):
             await CeleryTaskQueue(celery).enqueue(TaskName.PARSE_REPORT, report_id=report["id"])
+    await wait_until_state(client, "ready")
+    stop_worker_after_running_tasks(stack)
 
     await assert_report_becomes_ready_with_distinct_findings(client)
 

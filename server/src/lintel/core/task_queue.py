@@ -24,7 +24,11 @@ class QueueName(StrEnum):
     OCR = auto()
 
 
-OCR_TASKS = (TaskName.PARSE_SCANNED_REPORT, TaskName.INDEX_DOCUMENT)
+TASK_ROUTES = {
+    TaskName.PARSE_SCANNED_REPORT.value: {"queue": QueueName.OCR.value},
+    # A user waits for a scan, but not for indexing. With Redis, 9 is the lowest priority.
+    TaskName.INDEX_DOCUMENT.value: {"queue": QueueName.OCR.value, "priority": 9},
+}
 
 
 class TaskQueue(ABC):
@@ -50,7 +54,7 @@ def create_celery(redis_url: str) -> Celery:
     celery = Celery("lintel", broker=redis_url)
     celery.conf.update(
         task_default_queue=QueueName.DEFAULT.value,
-        task_routes={name.value: {"queue": QueueName.OCR.value} for name in OCR_TASKS},
+        task_routes=TASK_ROUTES,
         # One immediate retry replaces a stale connection without stalling a request in an outage.
         task_publish_retry_policy={"max_retries": 1, "interval_start": 0},
         broker_transport_options={

@@ -39,6 +39,7 @@ async def create_report(write: Write, body: ReportCreate, *, context: Context) -
         raise ApiError(ErrorCode.FILE_NOT_PDF, f"Document has mimeType={document.mime_type}")
 
     if report := await _find_report_of_same_file(write.session, document):
+        # The upload was a duplicate, unless the owner has attached it to a project.
         if document.id != report.document_id and document.project_id is None:
             await delete_document(write, document, storage=context.storage)
         retry_report(write, report, task_queue=context.task_queue)

@@ -59,7 +59,7 @@ class IdempotentWrite:
         context: AppContext,
         user: CurrentUser,
         session: Session,
-        key: IdempotencyKey = None,
+        key: IdempotencyKey,
         client_id: ClientId = None,
     ) -> AsyncIterator[Write]:
         await lock_owned_rows(session, user.id)
