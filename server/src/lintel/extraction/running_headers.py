@@ -1,17 +1,20 @@
-"""Running headers and footers: lines that repeat in the margins of a report's pages."""
+"""Running headers and footers: lines that repeat at one height in the margins of a report."""
 
 import re
-from collections import Counter
+import statistics
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import replace
 
-from rapidfuzz import fuzz, process
+from rapidfuzz import fuzz
 
 from lintel.extraction.models import Page, TextLine
 
-MARGIN_HEIGHT_RATIO = 0.17
-MIN_PAGE_RATIO = 0.4
-MIN_PAGE_COUNT = 2
+# Positions are fractions of the page height, because the photos of a scan differ in size.
+MARGIN_HEIGHT = 0.17
+POSITION_TOLERANCE = 0.04
+MIN_PAGE_RATIO = 0.3
+MIN_PAGE_COUNT = 3
 # OCR reads the same header with different errors on each page.
 MIN_SIMILARITY = 85
 
@@ -19,37 +22,45 @@ _PAGE_NUMBER = re.compile(r"\bpage \d+ ?(of|/) ?\d+\b|^(page|-) ?\d+ ?-?$", re.I
 _NON_LETTERS = re.compile(r"[\W\d_]+")
 
 
-def find_running_headers(pages: Sequence[Page]) -> dict[int, list[TextLine]]:
-    """Return the header and footer lines of every page, by page number."""
-    margin_lines = {page.number: _get_margin_lines(page) for page in pages}
-    page_counts = Counter(
-        key for lines in margin_lines.values() for key in {_get_key(line) for line in lines}
-    )
-    min_page_count = max(MIN_PAGE_COUNT, MIN_PAGE_RATIO * len(pages))
-    repeated_keys = [key for key, count in page_counts.items() if key and count >= min_page_count]
+def drop_running_headers(pages: Sequence[Page]) -> list[Page]:
+    """Return `pages` without their header and footer lines."""
+    header_positions = _find_header_positions(pages)
+    return [
+        replace(
+            page,
+            lines=tuple(
+                line for line in page.lines if not _is_header(line, page, header_positions)
+            ),
+        )
+        for page in pages
+    ]
+
+
+def _find_header_positions(pages: Sequence[Page]) -> dict[str, float]:
+    """Return the position of each repeated margin line, by its key."""
+    positions: dict[str, dict[int, float]] = defaultdict(dict)
+    for page in pages:
+        for line in page.lines:
+            if _is_in_margin(position := _get_position(line, page)) and (key := _get_key(line)):
+                positions[key][page.number] = position
+    min_page_count = max(min(MIN_PAGE_COUNT, len(pages)), MIN_PAGE_RATIO * len(pages), 2)
+    medians = {key: statistics.median_low(values.values()) for key, values in positions.items()}
     return {
-        page_number: [line for line in lines if _is_running_header(line, repeated_keys)]
-        for page_number, lines in margin_lines.items()
+        key: median
+        for key, median in medians.items()
+        if sum(_is_near(position, median) for position in positions[key].values()) >= min_page_count
     }
 
 
-def drop_running_headers(pages: Sequence[Page]) -> list[Page]:
-    headers = find_running_headers(pages)
-    return [_drop_lines(page, headers[page.number]) for page in pages]
-
-
-def _drop_lines(page: Page, lines: list[TextLine]) -> Page:
-    dropped_ids = {id(line) for line in lines}
-    return replace(page, lines=tuple(line for line in page.lines if id(line) not in dropped_ids))
-
-
-def _get_margin_lines(page: Page) -> list[TextLine]:
-    margin_height = MARGIN_HEIGHT_RATIO * page.height
-    return [
-        line
-        for line in page.lines
-        if line.box.bottom <= margin_height or line.box.top >= page.height - margin_height
-    ]
+def _is_header(line: TextLine, page: Page, header_positions: dict[str, float]) -> bool:
+    position = _get_position(line, page)
+    if not _is_in_margin(position):
+        return False
+    line_key = _get_key(line)
+    return bool(_PAGE_NUMBER.search(line.text)) or any(
+        _is_near(position, header_position) and fuzz.ratio(line_key, key) >= MIN_SIMILARITY
+        for key, header_position in header_positions.items()
+    )
 
 
 def _get_key(line: TextLine) -> str:
@@ -57,10 +68,13 @@ def _get_key(line: TextLine) -> str:
     return _NON_LETTERS.sub("", line.text).lower()
 
 
-def _is_running_header(line: TextLine, repeated_keys: list[str]) -> bool:
-    if _PAGE_NUMBER.search(line.text):
-        return True
-    match = process.extractOne(
-        _get_key(line), repeated_keys, scorer=fuzz.ratio, score_cutoff=MIN_SIMILARITY
-    )
-    return match is not None
+def _get_position(line: TextLine, page: Page) -> float:
+    return (line.box.top + line.box.bottom) / 2 / page.height
+
+
+def _is_in_margin(position: float) -> bool:
+    return not MARGIN_HEIGHT < position < 1 - MARGIN_HEIGHT
+
+
+def _is_near(position: float, other_position: float) -> bool:
+    return abs(position - other_position) <= POSITION_TOLERANCE

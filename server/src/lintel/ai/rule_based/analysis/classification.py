@@ -6,8 +6,6 @@ from collections.abc import Sequence
 from enum import Enum, auto
 from functools import lru_cache
 
-import numpy as np
-from numpy.typing import NDArray
 from sklearn.feature_extraction.text import CountVectorizer
 from sklearn.linear_model import Ridge
 
@@ -23,19 +21,19 @@ from lintel.ai.rule_based.analysis.vocabulary import (
     split_words,
 )
 
-MIN_SCORE = 0.45
+MIN_SCORE = 0.42
 LAYOUT_WEIGHT = 0.6
 LAYOUT_REGULARIZATION = 10
 ACTION_WEIGHT = 0.3
 RATING_WEIGHT = 0.25
-BOILERPLATE_WEIGHT = 0.4
-EXCLUDED_FACTOR = 0.5
+DENIAL_WEIGHT = 0.25
+EXCLUDED_FACTOR = 0.75
 FRAGMENT_FACTOR = 0.4
-DECAY = 0.6
+BOILERPLATE_DECAY = 0.6
 OPENING_LENGTH = 50
+MIN_PROSE_LENGTH = 25
+MAX_CONTEXT_DEPTH = 3
 MIN_REMARK_WORD_COUNT = 3
-
-Scores = NDArray[np.float64]
 
 _CHECK_BOX = re.compile(r" (?:X|[^\x00-\x7f\u2013\u2014\u2022]) ")
 _EXCLUDED_HEADING = compile_phrases(VOCABULARY["excluded_headings"])
@@ -52,14 +50,13 @@ class _Context(Enum):
 def select_findings(blocks: Sequence[Block]) -> list[Block]:
     if not blocks:
         return []
-    scores = score_blocks(blocks)
-    return [block for block, score in zip(blocks, scores, strict=True) if score >= MIN_SCORE]
-
-
-def score_blocks(blocks: Sequence[Block]) -> Scores:
-    wording_scores = np.array([_score_wording(block) for block in blocks])
+    wording_scores = [_score_wording(block) for block in blocks]
     layout_scores = _score_layout(blocks, wording_scores)
-    return LAYOUT_WEIGHT * layout_scores + (1 - LAYOUT_WEIGHT) * wording_scores
+    return [
+        block
+        for block, wording, layout in zip(blocks, wording_scores, layout_scores, strict=True)
+        if (1 - LAYOUT_WEIGHT) * wording + LAYOUT_WEIGHT * layout >= MIN_SCORE
+    ]
 
 
 def _score_wording(block: Block) -> float:
@@ -68,10 +65,11 @@ def _score_wording(block: Block) -> float:
     if _is_fragment(block):
         score *= FRAGMENT_FACTOR
     context = _get_context(block)
-    if context is _Context.RATED or has_word_class(block.title_text, "defect"):
+    if context is _Context.RATED or has_word_class(block.title_text, "defect", "hazard"):
         score += RATING_WEIGHT
     if context is _Context.EXCLUDED:
-        score *= EXCLUDED_FACTOR
+        # Squaring spares a clear defect, in case the heading does not really cover it.
+        return EXCLUDED_FACTOR * min(score, 1) ** 2
     return min(score, 1)
 
 
@@ -90,21 +88,25 @@ def _score_sentences(block: Block) -> float:
     """A finding states a defect and asks for action. Boilerplate mentions defects in passing."""
     defect_score = action_score = 0.0
     weight = 1.0
-    shares = []
     for sentence in block.sentences:
         defect_score = max(defect_score, weight * sentence.defect_probability)
-        action_score = max(action_score, weight * sentence.probabilities[SentenceKind.ACTION])
-        shares.append(sum(sentence.probabilities[kind] for kind in BOILERPLATE_KINDS))
-        weight *= 1 - DECAY * shares[-1]
-    return (defect_score + ACTION_WEIGHT * action_score) * (
-        1 - BOILERPLATE_WEIGHT * sum(shares[1:]) / len(shares)
+        action_score = max(action_score, weight * sentence.get_probability(SentenceKind.ACTION))
+        weight *= 1 - BOILERPLATE_DECAY * sentence.get_probability(*BOILERPLATE_KINDS)
+    denial_score = block.sentences[0].get_probability(
+        SentenceKind.ACCEPTABLE, SentenceKind.LIMITATION
+    )
+    return (
+        defect_score
+        + ACTION_WEIGHT * action_score
+        - DENIAL_WEIGHT * denial_score * (1 - defect_score)
     )
 
 
 def _get_context(block: Block) -> _Context:
     """Return what the nearest informative label or heading says of the block."""
     label, _ = split_label(block.sentences[0].text)
-    texts = [*block.checked_ratings, label, *reversed(block.heading_texts)]
+    headings = max(block.nearby_headings, block.headings[-MAX_CONTEXT_DEPTH:], key=len)
+    texts = [*block.checked_ratings, label, *(item.text for item in reversed(headings))]
     contexts = (_classify_heading(text) for text in texts)
     return next((item for item in contexts if item is not _Context.NEUTRAL), _Context.NEUTRAL)
 
@@ -118,7 +120,7 @@ def _classify_heading(text: str) -> _Context:
     return _Context.FINDINGS if _FINDING_HEADING.search(text) else _Context.NEUTRAL
 
 
-def _score_layout(blocks: Sequence[Block], wording_scores: Scores) -> Scores:
+def _score_layout(blocks: Sequence[Block], wording_scores: list[float]) -> list[float]:
     """Return the wording score that each block's layout predicts, fitted on this report alone.
 
     A report sets its findings alike: in red, numbered, under one rating, or repeated in a summary.
@@ -128,13 +130,15 @@ def _score_layout(blocks: Sequence[Block], wording_scores: Scores) -> Scores:
         _extract_layout_features(block, is_repeated=is_repeated)
         for block, is_repeated in zip(blocks, _flag_repeats(blocks), strict=True)
     ]
-    matrix = CountVectorizer(analyzer=list, dtype=np.float64).fit_transform(features)
+    matrix = CountVectorizer(analyzer=list, dtype=float).fit_transform(features)
     model = Ridge(alpha=LAYOUT_REGULARIZATION).fit(matrix, wording_scores)
-    return np.asarray(model.predict(matrix))
+    return list(model.predict(matrix))
 
 
 def _flag_repeats(blocks: Sequence[Block]) -> list[bool]:
-    openings = ["".join(split_words(block.text))[:OPENING_LENGTH] for block in blocks]
+    openings = [
+        "".join(block.text.split(maxsplit=OPENING_LENGTH))[:OPENING_LENGTH] for block in blocks
+    ]
     page_numbers = defaultdict(set)
     for block, opening in zip(blocks, openings, strict=True):
         page_numbers[opening].add(block.page_number)
@@ -144,9 +148,9 @@ def _flag_repeats(blocks: Sequence[Block]) -> list[bool]:
 def _extract_layout_features(block: Block, *, is_repeated: bool) -> list[str]:
     paragraph, headings = block.first_paragraph, block.headings[-2:]
     line = paragraph.lines[-1]
-    is_prose = ends_sentence(block.sentences[0].text) and len(block.text) > 25
-    style = (round(line.font_size), line.is_bold, line.color, is_prose)
-    context = _get_context(block)
+    is_prose = ends_sentence(block.sentences[0].text) and len(block.text) >= MIN_PROSE_LENGTH
+    style = f"{round(line.font_size)} {line.is_bold} {line.color} {is_prose}"
+    context = _get_context(block).name
     return [
         f"style={style}",
         f"marker={paragraph.marker_shape} {style}",

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from lintel.ai.catalog import match_repair
-from lintel.ai.rule_based.analysis.fields import build_quote
+from lintel.ai.rule_based.analysis.fields import build_quote, get_remark_text
 from lintel.ai.rule_based.analysis.locations import find_location
 from lintel.ai.rule_based.analysis.prices import find_price
 from lintel.ai.rule_based.analysis.priority import choose_priority
@@ -14,9 +14,12 @@ from lintel.ai.schemas import FindingDraft
 
 def describe_finding(group: Sequence[Block]) -> FindingDraft:
     block = group[0]
-    repair = match_repair(block.text, title=block.title_text, headings=block.heading_texts)
-    price = find_price(" ".join(item.text for item in group))
-    cost_low, cost_high = price or (repair.cost_low, repair.cost_high)
+    repair = match_repair(
+        get_remark_text(block),
+        title=block.title_text,
+        headings=block.heading_texts,
+        stated_price=find_price(" ".join(item.text for item in group)),
+    )
     quote, page_number = build_quote(block)
     return FindingDraft(
         title=build_title(block, fallback=repair.title if repair.is_specific else None),
@@ -24,8 +27,8 @@ def describe_finding(group: Sequence[Block]) -> FindingDraft:
         priority=choose_priority(group, repair.priority),
         trade=repair.trade,
         location=find_location(block),
-        cost_low=cost_low,
-        cost_high=cost_high,
+        cost_low=repair.cost_low,
+        cost_high=repair.cost_high,
         evidence_quote=quote,
         evidence_page=page_number,
     )

@@ -6,17 +6,25 @@ from itertools import takewhile
 from lintel.ai.rule_based.analysis.headings import FIELD_LABEL
 from lintel.ai.rule_based.analysis.paragraphs import Paragraph
 from lintel.ai.rule_based.analysis.segmentation import Block
+from lintel.ai.rule_based.analysis.sentences import Sentence
+from lintel.ai.rule_based.analysis.vocabulary import VOCABULARY, compile_phrases, has_word_class
 
 MAX_QUOTE_LENGTH = 500
-MIN_STATEMENT_PROBABILITY_RATIO = 0.3
+MIN_STATEMENT_PROBABILITY = 0.5
+MIN_PROBABILITY_WITH_DEFECT_WORD = 0.15
+
+_BACK_REFERENCE = compile_phrases(VOCABULARY["back_references"])
 
 
 def find_statement(block: Block) -> str:
-    """Return the first sentence that states the defect."""
+    """Return the first sentence that states the defect, or else the first that is not a field."""
     sentences = [item for item in block.sentences if not FIELD_LABEL.match(item.text)]
-    sentences = sentences or list(block.sentences)
-    threshold = MIN_STATEMENT_PROBABILITY_RATIO * max(item.defect_probability for item in sentences)
-    return next(item.text for item in sentences if item.defect_probability >= threshold)
+    return [*filter(_is_statement, sentences), *sentences, *block.sentences][0].text
+
+
+def get_remark_text(block: Block) -> str:
+    """Return the block's text without the description that may precede its statement."""
+    return block.text[block.text.index(find_statement(block)) :]
 
 
 def read_fields(block: Block) -> dict[str, str]:
@@ -31,13 +39,21 @@ def build_quote(block: Block) -> tuple[str, int]:
     paragraphs = [*block.headings, *block.paragraphs]
     start = next(paragraphs.index(item) for item in block.paragraphs if statement in item.text)
     run = _take_consecutive(paragraphs[start:])
-    if block.title:
+    # Stock text can recur on a page under different titles, and only the title tells them apart.
+    is_ambiguous = run[0].page.text.count(run[0].first_line.text) > 1
+    if block.title and (is_ambiguous or not block.has_defect_sentence):
         titled_run = _take_consecutive(paragraphs[paragraphs.index(block.title) :])
         run = titled_run if run[0] in titled_run else run
     text = " ".join([run[0].text, *(line.text for item in run[1:] for line in item.lines)])
     if text.index(statement) > MAX_QUOTE_LENGTH / 2:
         text = text[text.index(statement) :]
     return _truncate_quote(text), run[0].page.number
+
+
+def _is_statement(sentence: Sentence) -> bool:
+    has_defect_word = has_word_class(sentence.text, "defect")
+    threshold = MIN_PROBABILITY_WITH_DEFECT_WORD if has_defect_word else MIN_STATEMENT_PROBABILITY
+    return sentence.defect_probability >= threshold and not _BACK_REFERENCE.match(sentence.text)
 
 
 def _take_consecutive(paragraphs: Sequence[Paragraph]) -> list[Paragraph]:

@@ -1,7 +1,7 @@
 """Paragraphs to sections: which paragraphs are headings, and which text each one covers."""
 
 import statistics
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import groupby
@@ -9,14 +9,16 @@ from itertools import groupby
 from lintel.ai.rule_based.analysis.paragraphs import Paragraph, ends_sentence, is_same_row
 from lintel.ai.rule_based.analysis.ratings import is_rating
 from lintel.ai.rule_based.analysis.vocabulary import VOCABULARY, compile_phrases, has_word_class
+from lintel.extraction.models import Page
 
 MAX_HEADING_WORD_COUNT = 14
 MAX_LABEL_WORD_COUNT = 6
 MAX_PARTICLE_LENGTH = 4
 MIN_HEADING_SIZE_RATIO = 1.15
 MAX_ITEM_HEADING_COUNT = 4
-MIN_TITLE_COUNT = 3
-MIN_DEFECT_TITLE_RATIO = 0.3
+MIN_OUTLINE_STYLE_COUNT = 5
+MIN_TITLE_STYLE_RATIO = 0.25
+MIN_MIXED_STYLE_RATIO = 0.05
 
 FIELD_LABEL = compile_phrases(VOCABULARY["field_labels"], r"{} ?:")
 
@@ -35,18 +37,20 @@ class Section:
 
 def build_sections(paragraphs: Sequence[Paragraph], captions: set[Paragraph]) -> list[Section]:
     all_headings = _find_headings(paragraphs) - captions
-    title_styles = _find_title_styles(all_headings)
+    titles = _find_titles(all_headings)
+    style_counts = Counter(map(get_style, all_headings))
     sections: list[Section] = []
     headings: list[Paragraph] = []
     title = None
     for is_heading_run, group in groupby(paragraphs, all_headings.__contains__):
         run = list(group)
-        if is_heading_run:
-            start = _find_item_start(run)
-            headings = _get_outer_headings(headings + run[:start], run[start:]) + run[start:]
-            title = _find_title(run[start:], title_styles)
-        else:
+        if not is_heading_run:
             sections.append(Section(tuple(headings), title, tuple(run)))
+            continue
+        start = _find_item_start(run)
+        earlier = [item for item in headings if _is_in_force(item, run[-1].page, style_counts)]
+        headings = _get_outer_headings(earlier + run[:start], run[start:]) + run[start:]
+        title = max(filter(titles.__contains__, run[start:]), key=_names_defect, default=None)
     return sections
 
 
@@ -112,23 +116,31 @@ def _get_outer_headings(earlier: list[Paragraph], item: list[Paragraph]) -> list
     return outer_headings
 
 
-def _find_title_styles(headings: set[Paragraph]) -> set[Style]:
-    """Return the styles in which this report sets the titles of its findings."""
-    defect_flags = defaultdict(list)
+def _is_in_force(heading: Paragraph, page: Page, style_counts: Counter[Style]) -> bool:
+    """A heading in a rare style, such as the cover's, has no successor to end it, so it expires."""
+    return (
+        page.number <= heading.page.number + 1
+        or style_counts[get_style(heading)] >= MIN_OUTLINE_STYLE_COUNT
+        or is_rating(heading.text)
+    )
+
+
+def _find_titles(headings: set[Paragraph]) -> set[Paragraph]:
+    """Return the headings that title a finding: those in a style that often names a defect."""
+    defect_flags: dict[Style, dict[str, bool]] = defaultdict(dict)
     for heading in headings:
-        defect_flags[get_style(heading)].append(_names_defect(heading))
+        defect_flags[get_style(heading)][heading.text] = _names_defect(heading)
+    # The added counts keep one or two headings from deciding for their style.
+    ratios = {
+        style: sum(flags.values()) / (len(flags) + 4) for style, flags in defect_flags.items()
+    }
     return {
-        style
-        for style, flags in defect_flags.items()
-        if sum(flags) >= max(MIN_TITLE_COUNT, MIN_DEFECT_TITLE_RATIO * len(flags))
+        heading
+        for heading in headings
+        if (ratio := ratios[get_style(heading)]) >= MIN_TITLE_STYLE_RATIO
+        or (ratio >= MIN_MIXED_STYLE_RATIO and _names_defect(heading))
     }
 
 
 def _names_defect(heading: Paragraph) -> bool:
     return has_word_class(heading.text, "defect") and not is_rating(heading.text)
-
-
-def _find_title(headings: list[Paragraph], title_styles: set[Style]) -> Paragraph | None:
-    titles = [heading for heading in headings if _names_defect(heading)]
-    titles = titles or [heading for heading in headings if get_style(heading) in title_styles]
-    return titles[-1] if titles else None

@@ -2,6 +2,7 @@
 
 import re
 import textwrap
+from itertools import product
 
 from lintel.ai.rule_based.analysis.fields import find_statement, read_fields
 from lintel.ai.rule_based.analysis.segmentation import Block
@@ -20,6 +21,9 @@ _LOCATION = re.compile(
     r"|(?<=at the )(?:front|rear|back)(?=[.,]| of the (?:house|home|building|structure)| and)",
     re.IGNORECASE,
 )
+_AREA = compile_phrases(VOCABULARY["locations"]["areas"])
+# A heading such as "Basement and crawl space" does not say which of the two.
+_LIST_SEPARATOR = re.compile(r"[,/&]| and ", re.IGNORECASE)
 
 
 def find_location(block: Block) -> str | None:
@@ -27,7 +31,8 @@ def find_location(block: Block) -> str | None:
     for label, value in read_fields(block).items():
         if label.startswith("location") and value:
             return textwrap.shorten(value, MAX_TITLE_LENGTH)
-    for text in (find_statement(block), *reversed(block.heading_texts)):
-        if locations := list(dict.fromkeys(_LOCATION.findall(text.lower()))):
+    headings = [text for text in reversed(block.heading_texts) if not _LIST_SEPARATOR.search(text)]
+    for pattern, text in product((_LOCATION, _AREA), (find_statement(block), *headings)):
+        if locations := list(dict.fromkeys(pattern.findall(text.lower()))):
             return ", ".join(locations[:MAX_LOCATION_COUNT]).capitalize()
     return None

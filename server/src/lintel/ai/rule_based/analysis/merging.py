@@ -8,14 +8,17 @@ from collections.abc import Sequence
 
 import numpy as np
 from numpy.typing import NDArray
-from sklearn.feature_extraction.text import TfidfVectorizer
+from sklearn.feature_extraction.text import ENGLISH_STOP_WORDS, TfidfVectorizer
 
 from lintel.ai.catalog.language import stem_word
 from lintel.ai.rule_based.analysis.segmentation import Block
 from lintel.ai.rule_based.analysis.vocabulary import VOCABULARY, compile_phrases, split_words
 
+# The comparison takes quadratic memory. Real reports have a few hundred findings at most.
+MAX_BLOCK_COUNT = 2000
 MIN_TITLED_SUMMARY_COVERAGE = 0.4
 MIN_UNTITLED_SUMMARY_COVERAGE = 0.85
+MIN_UNTITLED_SUMMARY_SIZE = 3
 MIN_CAPTION_COVERAGE = 0.5
 COVERAGE_TOLERANCE = 0.05
 UNMATCHED_ITEM_PENALTY = 0.3
@@ -46,7 +49,7 @@ class _Comparison:
         if coverage.max(initial=0) < min_coverage:
             return None
         similarity = self._similarity[self._indexes[block], self._get_indexes(body)]
-        return body[np.argmax(coverage + similarity)]
+        return body[int(np.argmax(coverage + similarity))]
 
     def _get_indexes(self, blocks: Sequence[Block]) -> list[int]:
         return [self._indexes[block] for block in blocks]
@@ -54,12 +57,17 @@ class _Comparison:
 
 def merge_repeats(blocks: Sequence[Block]) -> list[list[Block]]:
     """Return a group per finding: its block in the report's body, then those that repeat it."""
-    if not blocks:
-        return []
+    if not 1 < len(blocks) <= MAX_BLOCK_COUNT:
+        return [[block] for block in blocks]
     comparison = _Comparison(blocks)
     groups = {block: [block] for block in blocks if not block.is_caption}
-    for step in (1, -1):
-        for repeat, original in _match_summary(list(groups)[::step], comparison).items():
+
+    def match_summary(step: int) -> dict[Block, Block]:
+        return _match_summary(list(groups)[::step], comparison)
+
+    # Part of the body can pass for a summary of the real one, so the likelier end goes first.
+    for step in sorted((1, -1), key=lambda step: _rank_summary(match_summary(step)), reverse=True):
+        for repeat, original in match_summary(step).items():
             groups[original] += groups.pop(repeat)
     for block in blocks:
         if block.is_caption and not _illustrates_finding(block, list(groups), comparison):
@@ -69,15 +77,25 @@ def merge_repeats(blocks: Sequence[Block]) -> list[list[Block]]:
 
 def _match_summary(blocks: list[Block], comparison: _Comparison) -> dict[Block, Block]:
     """Map each item of the summary that `blocks` starts with, if any, to its original."""
-    min_coverage = MIN_TITLED_SUMMARY_COVERAGE
+    originals = _match_leading_blocks(blocks, comparison, MIN_TITLED_SUMMARY_COVERAGE)
+    if any(map(_has_summary_heading, originals)):
+        return originals
+    originals = _match_leading_blocks(blocks, comparison, MIN_UNTITLED_SUMMARY_COVERAGE)
+    return originals if len(originals) >= MIN_UNTITLED_SUMMARY_SIZE else {}
+
+
+def _rank_summary(originals: dict[Block, Block]) -> tuple[bool, int]:
+    return any(map(_has_summary_heading, originals)), len(originals)
+
+
+def _match_leading_blocks(
+    blocks: list[Block], comparison: _Comparison, min_coverage: float
+) -> dict[Block, Block]:
     coverage = comparison.get_coverage(blocks, blocks)
     np.fill_diagonal(coverage, 0)
     # Only a block's closest matches count, or similar findings would extend the summary.
-    coverage[coverage < coverage.max(axis=1, keepdims=True, initial=0) - COVERAGE_TOLERANCE] = 0
-    size = _find_summary_size(blocks, coverage >= min_coverage)
-    if not any(map(_has_summary_heading, blocks[:size])):
-        min_coverage = MIN_UNTITLED_SUMMARY_COVERAGE
-        size = _find_summary_size(blocks, coverage >= min_coverage)
+    closest_coverage = coverage.max(axis=1, keepdims=True, initial=0) - COVERAGE_TOLERANCE
+    size = _find_summary_size(blocks, coverage >= np.maximum(closest_coverage, min_coverage))
     return {
         block: original
         for block in blocks[:size]
@@ -86,14 +104,18 @@ def _match_summary(blocks: list[Block], comparison: _Comparison) -> dict[Block, 
 
 
 def _find_summary_size(blocks: list[Block], is_match: NDArray[np.bool_]) -> int:
-    """Return how many leading blocks are best explained as repeats of the rest."""
+    """Return how many leading blocks are best explained as repeats of a longer body."""
     pages = [block.page_number for block in blocks]
+    indexes = np.arange(len(blocks), dtype=np.int16)
+    last_originals = np.where(is_match, indexes, 0).max(axis=1, initial=0)
+    first_repeats = np.where(is_match.T, indexes, len(blocks)).min(axis=1, initial=len(blocks))
     scores = {0: 0.0}
     for size in range(1, len(blocks)):
         if abs(pages[size - 1] - pages[0]) > abs(pages[-1] - pages[size]):
             break
-        crossing = is_match[:size, size:]
-        match_count = min(crossing.any(axis=1).sum(), crossing.any(axis=0).sum())
+        match_count = min(
+            (last_originals[:size] >= size).sum(), (first_repeats[size:] < size).sum()
+        )
         scores[size] = match_count - UNMATCHED_ITEM_PENALTY * (size - match_count)
     return max(scores, key=scores.__getitem__)
 
@@ -115,4 +137,6 @@ def _get_context(block: Block) -> str:
 
 
 def _split_stems(text: str) -> list[str]:
-    return [stem_word(word) for word in split_words(text)]
+    stems = [stem_word(word) for word in split_words(text) if word not in ENGLISH_STOP_WORDS]
+    # TfidfVectorizer raises on an empty vocabulary.
+    return stems or [""]

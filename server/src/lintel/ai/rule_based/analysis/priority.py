@@ -2,27 +2,36 @@
 
 from collections.abc import Sequence
 
-from lintel.ai.rule_based.analysis.fields import read_fields
+from lintel.ai.rule_based.analysis.fields import get_remark_text, read_fields
 from lintel.ai.rule_based.analysis.ratings import parse_rating, split_label
 from lintel.ai.rule_based.analysis.segmentation import Block
 from lintel.ai.rule_based.analysis.vocabulary import VOCABULARY, compile_phrases
 from lintel.ai.schemas import HIGH_PRIORITIES, Priority
 
+MAX_WORDING_LENGTH = 1000
+
 _WORDING = {
     Priority(name): compile_phrases(phrases) for name, phrases in VOCABULARY["wording"].items()
 }
 _DENIAL = compile_phrases(VOCABULARY["denials"], r"{}(?: \w+){{1,3}}")
+_PART_NAME = compile_phrases(VOCABULARY["part_names"])
 
 
 def choose_priority(group: Sequence[Block], default: Priority) -> Priority:
     """Return the priority of the finding whose block and repeats are `group`."""
-    ratings = {parse_rating(label) for label in _list_labels(group)}
-    text = _DENIAL.sub("", f"{group[0].title_text}. {group[0].text}")
-    wordings = {priority for priority, pattern in _WORDING.items() if pattern.search(text)}
-    # A passing "minor" or "monitor" must not outrank a rating or hide a known hazard.
-    if any(ratings) or default in HIGH_PRIORITIES:
+    ratings = {rating for label in _list_labels(group) if (rating := parse_rating(label))}
+    wordings = _find_wordings(f"{group[0].title_text}. {get_remark_text(group[0])}")
+    # A passing "minor" or "monitor" must not outrank a rating or hide a serious defect.
+    if ratings or default is Priority.SAFETY:
         wordings &= set(HIGH_PRIORITIES)
+    if default is Priority.MAJOR:
+        wordings.discard(Priority.MONITOR)
     return next((priority for priority in Priority if priority in ratings | wordings), default)
+
+
+def _find_wordings(text: str) -> set[Priority]:
+    text = _PART_NAME.sub("", _DENIAL.sub("", text[:MAX_WORDING_LENGTH]))
+    return {priority for priority, pattern in _WORDING.items() if pattern.search(text)}
 
 
 def _list_labels(group: Sequence[Block]) -> list[str]:

@@ -6,16 +6,20 @@ from itertools import chain
 from lintel.ai.rule_based.analysis.vocabulary import VOCABULARY, compile_phrases, split_words
 from lintel.ai.schemas import Priority
 
+MAX_LABEL_LENGTH = 60
+
 _RATINGS = {
     Priority(name): compile_phrases(phrases) for name, phrases in VOCABULARY["ratings"].items()
 }
 _ANY_RATING = compile_phrases(chain(VOCABULARY["neutral_ratings"], *VOCABULARY["ratings"].values()))
 _FILLER_WORDS = set(VOCABULARY["rating_fillers"])
-_RUN_IN_LABEL = re.compile(r"(.{3,60}?)(?::|\]| [-\u2013\u2014]) +(.+)")
+_RUN_IN_LABEL = re.compile(rf"(.{{3,{MAX_LABEL_LENGTH}}}?)(?::|\]| [-\u2013\u2014]) +(.+)")
 
 
 def is_rating(text: str) -> bool:
     """Return whether `text` is only a rating: "Safety issue" is, and "Safety glass" is not."""
+    if len(text) > MAX_LABEL_LENGTH:
+        return False
     remainder, rating_count = _ANY_RATING.subn("", text)
     return rating_count > 0 and all(
         word.isdigit() or word in _FILLER_WORDS for word in split_words(remainder)

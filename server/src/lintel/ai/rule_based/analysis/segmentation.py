@@ -8,7 +8,7 @@ from lintel.ai.rule_based.analysis.captions import find_captions
 from lintel.ai.rule_based.analysis.check_marks import read_check_marks
 from lintel.ai.rule_based.analysis.headings import FIELD_LABEL, build_sections, is_beside
 from lintel.ai.rule_based.analysis.paragraphs import Paragraph, build_paragraphs, ends_sentence
-from lintel.ai.rule_based.analysis.ratings import is_rating
+from lintel.ai.rule_based.analysis.ratings import is_rating, split_label
 from lintel.ai.rule_based.analysis.sentences import (
     FOLLOW_UP_KINDS,
     Sentence,
@@ -18,6 +18,7 @@ from lintel.ai.rule_based.analysis.sentences import (
 from lintel.extraction.models import Page
 
 MAX_FOLLOW_UP_DEFECT_PROBABILITY = 0.25
+MIN_NEW_DEFECT_PROBABILITY = 0.8
 MAX_PARAGRAPH_COUNT = 20
 
 
@@ -48,9 +49,9 @@ class Block:
         return [heading.text for heading in self.headings]
 
     @property
-    def nearby_headings(self) -> list[Paragraph]:
+    def nearby_headings(self) -> tuple[Paragraph, ...]:
         """The headings on this page or the one before, which are certain to apply."""
-        return [item for item in self.headings if item.page.number >= self.page_number - 1]
+        return tuple(item for item in self.headings if item.page.number >= self.page_number - 1)
 
     @property
     def title_text(self) -> str:
@@ -113,7 +114,20 @@ def _continues_block(previous: Block, block: Block) -> bool:
         return paragraph.marker_shape != opening.marker_shape and _is_subitem(previous, block)
     if all(FIELD_LABEL.match(item.text) for item in previous.paragraphs):
         return not previous.has_defect_sentence or previous.title is not None
-    return previous.title is not None or paragraph.text[0].islower() or _is_follow_up(block)
+    return _elaborates_block(previous, block) or paragraph.text[0].islower() or _is_follow_up(block)
+
+
+def _elaborates_block(previous: Block, block: Block) -> bool:
+    """Return whether unmarked text belongs to the titled, labeled or numbered remark above it."""
+    opening, first_sentence = previous.first_paragraph, previous.sentences[0]
+    if previous.title:
+        return True
+    if ends_sentence(first_sentence.text):
+        is_new_defect = block.sentences[0].defect_probability >= MIN_NEW_DEFECT_PROBABILITY
+        return opening.is_numbered and not is_new_defect
+    # A line such as "Condition: Leaking" serves as a title.
+    is_title_line = len(opening.lines) == 1 and bool(split_label(opening.text)[0])
+    return is_title_line and previous.has_defect_sentence and not split_label(block.text)[0]
 
 
 def _is_follow_up(block: Block) -> bool:

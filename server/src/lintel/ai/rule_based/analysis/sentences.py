@@ -56,6 +56,9 @@ class Sentence:
     def defect_probability(self) -> float:
         return self.probabilities[SentenceKind.DEFECT]
 
+    def get_probability(self, *kinds: SentenceKind) -> float:
+        return sum(self.probabilities[kind] for kind in kinds)
+
 
 def split_sentences(text: str) -> list[str]:
     return _SENTENCE_BOUNDARY.split(text)
@@ -88,7 +91,8 @@ def train_classifier() -> Pipeline:
     labels = [kind.value for kind in SentenceKind for _ in examples[kind]]
     classifier = make_pipeline(
         CountVectorizer(analyzer=_extract_features, binary=True),
-        LogisticRegression(solver="newton-cg", tol=1e-3),
+        # The other solvers use BLAS threads, which are ten times slower on a busy machine.
+        LogisticRegression(solver="sag", tol=0.01, random_state=0),
     )
     return classifier.fit(texts, labels)
 
@@ -108,4 +112,6 @@ def _extract_features(text: str) -> list[str]:
         features.append(f"negated={token}" if index <= negation_end else token)
         if token == "negation":
             negation_end = index + NEGATION_WINDOW
+            # Unstemmed, because "not operated" is a limitation and "not operational" a defect.
+            features.append(f"not {words[index + 1 : index + 2]}")
     return features

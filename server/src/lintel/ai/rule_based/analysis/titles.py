@@ -10,7 +10,11 @@ from lintel.ai.rule_based.analysis.segmentation import Block
 from lintel.ai.rule_based.analysis.sentences import FILLER_PHRASE
 from lintel.ai.rule_based.analysis.vocabulary import DATA_DIRECTORY, compile_phrases, has_word_class
 
-MAX_HEADLINE_LENGTH = 64
+MAX_HEADLINE_LENGTH = 70
+MAX_VAGUE_LENGTH = 40
+MIN_CLAUSE_LENGTH = 30
+MAX_SENTENCE_LENGTH = 400
+MAX_LABEL_WORD_COUNT = 6
 MAX_SUBJECT_LENGTH = 32
 MIN_HEADLINE_WORD_COUNT = 2
 
@@ -21,6 +25,10 @@ _GENERIC_LABEL = compile_phrases(_PHRASES["generic_labels"])
 _OPENING = compile_phrases(_PHRASES["openings"], r"^\W*(?:{}\W*)*")
 _CLAUSE_START = compile_phrases(_PHRASES["clause_starts"], r"[;:] | [-\u2013] | {}")
 _PHRASE_START = compile_phrases(_PHRASES["phrase_starts"], r", | / | {}")
+_COMMA = re.compile(", ")
+_VAGUE_PART = compile_phrases(
+    part + ending for part in _PHRASES["vague_parts"] for ending in ("", "s")
+)
 _DANGLING_END = compile_phrases(_PHRASES["dangling_words"], r"(?:[ ,.;:!/]|{})+$")
 _ACRONYM = compile_phrases(_PHRASES["acronyms"])
 _PARENTHESIS = re.compile(r" ?\([^)]*\)")
@@ -32,30 +40,37 @@ def build_title(block: Block, fallback: str | None) -> str:
     if block.title:
         headline = ": ".join(_split_heading(block.title.text)[-2:])
     else:
-        headline = shorten_sentence(find_statement(block))
+        headline = shorten_sentence(find_statement(block)[:MAX_SENTENCE_LENGTH])
     if fallback and not 0 < len(headline) <= MAX_HEADLINE_LENGTH:
         return fallback
     headline = textwrap.shorten(headline or block.text, MAX_HEADLINE_LENGTH, placeholder="\u2026")
-    subject = _find_subject(block)
-    if subject and ":" not in headline and not has_word_class(headline, "component", "room"):
-        headline = f"{subject}: {headline[0].lower()}{headline[1:]}"
+    if _is_vague(headline) and (subject := _find_subject(block)) and subject not in headline:
+        headline = f"{subject}: {headline[0].lower()}{headline[1:].replace(':', '')}"
     return _ACRONYM.sub(lambda match: match[0].upper(), headline[0].upper() + headline[1:])
 
 
 def shorten_sentence(sentence: str) -> str:
     """Shorten "The gate was noted to be loose, which is unsafe." to "gate loose"."""
-    label, remainder = split_label(sentence)
-    text = remainder if is_rating(label) or not _states_defect(label) else sentence
+    text = _drop_labels(sentence.lower() if sentence.isupper() else sentence)
     text = _OPENING.sub("", FILLER_PHRASE.sub("", _PARENTHESIS.sub("", text)))
     text = next(iter(_list_prefixes(text, _CLAUSE_START)), text)
     text = _REPLACED_PHRASE.sub(lambda match: _REPLACEMENTS.get(match[0].lower(), ""), text)
     text = _DANGLING_END.sub("", " ".join(text.split()).replace(" ,", ","))
-    prefixes = [*_list_prefixes(text, _PHRASE_START), text]
-    return next((item for item in reversed(prefixes) if len(item) <= MAX_HEADLINE_LENGTH), text)
+    # Without a known defect word there is no telling which part a cut would lose.
+    phrases = _list_prefixes(text, _PHRASE_START) if _states_defect(text) else []
+    clauses = [item for item in _list_prefixes(text, _COMMA) if len(item) >= MIN_CLAUSE_LENGTH]
+    candidates = reversed([*phrases, *clauses, text])
+    return next((item for item in candidates if len(item) <= MAX_HEADLINE_LENGTH), text)
+
+
+def _drop_labels(text: str) -> str:
+    label, remainder = split_label(text)
+    is_name = 0 < len(label.split()) <= MAX_LABEL_WORD_COUNT and not _states_defect(label)
+    return _drop_labels(remainder) if is_name or is_rating(label) else text
 
 
 def _list_prefixes(text: str, boundary: re.Pattern[str]) -> list[str]:
-    """Return the prefixes of `text` that end at a `boundary` and keep its defect, shortest first."""
+    """Return the prefixes that end at a `boundary` and keep the defect, shortest first."""
     prefixes = (_DANGLING_END.sub("", text[: match.start()]) for match in boundary.finditer(text))
     has_defect = _states_defect(text)
     return [
@@ -63,6 +78,13 @@ def _list_prefixes(text: str, boundary: re.Pattern[str]) -> list[str]:
         for prefix in prefixes
         if len(prefix.split()) >= MIN_HEADLINE_WORD_COUNT and _states_defect(prefix) == has_defect
     ]
+
+
+def _is_vague(headline: str) -> bool:
+    specific_text = _VAGUE_PART.sub("", headline)
+    return len(headline) <= MAX_VAGUE_LENGTH and not has_word_class(
+        specific_text, "component", "room"
+    )
 
 
 def _states_defect(text: str) -> bool:
