@@ -21,7 +21,7 @@ export function MoneyField<Values extends FieldValues>({
   return (
     <TextField
       inputMode="decimal"
-      placeholder="$0"
+      placeholder="$"
       formatOnBlur={formatWholeAmount}
       hint={hasCents ? `Saved as ${formatMoney(Math.round(amount))}` : hint}
       {...props}

@@ -63,7 +63,7 @@ export const TONES: Record<Tone, ToneStyle> = {
   caution: {
     token: 'caution',
     text: 'text-caution',
-    tint: 'bg-caution/10',
+    tint: 'bg-highlight/15',
     fill: 'bg-caution',
   },
   success: {

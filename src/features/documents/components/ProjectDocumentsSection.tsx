@@ -33,7 +33,10 @@ export function ProjectDocumentsSection({
             }
             className="w-1/3 gap-1.5 px-1.5 active:opacity-70"
           >
-            <DocumentThumbnail document={document} className="h-20 w-full" />
+            <DocumentThumbnail
+              document={document}
+              className="aspect-square w-full"
+            />
             <Text variant="caption" numberOfLines={2}>
               {document.name}
             </Text>

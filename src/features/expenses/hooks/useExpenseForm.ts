@@ -32,7 +32,8 @@ export function useExpenseForm(
   async function saveExpense(values: ExpenseFormValues): Promise<Expense> {
     const { documentId, ...fields } = parseExpenseForm(values);
     if (expense) {
-      await saveChanges({ ...fields, documentId });
+      await saveChanges(fields);
+      await saveChanges({ documentId });
       return expense;
     }
     const newExpense = await writer.createRow('expenses', {

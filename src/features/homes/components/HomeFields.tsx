@@ -19,7 +19,7 @@ export function HomeFields({
         form={form}
         name="nickname"
         label="Nickname"
-        placeholder="Main house"
+        placeholder="e.g. Main house"
         nextName="addressText"
       />
       <TextField

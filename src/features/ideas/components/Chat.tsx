@@ -7,44 +7,16 @@ import {
 } from '../../../shared/layout';
 import { useDiscardGuard } from '../../../shared/navigation/useDiscardGuard';
 import { useIsOnline } from '../../../shared/sync';
-import { Button, Chip, ChipGroup, Text } from '../../../shared/ui';
-import { type IdeaChat, useIdeaChat } from '../hooks/useIdeaChat';
+import { Button } from '../../../shared/ui';
+import { useIdeaChat } from '../hooks/useIdeaChat';
 import { useSaveIdea } from '../hooks/useSaveIdea';
 import { Composer } from './Composer';
-import { MessageBubble, MessageList, TypingIndicator } from './Messages';
+import { MessageList, UnsentMessage } from './Messages';
 import { ProposalView } from './ProposalView';
-import { Starters } from './Starters';
+import { Starters, SuggestedReplies } from './Suggestions';
 
 /** Keeps the end of the user's own message in view above the reply. */
 const REPLY_TOP_INSET = 64;
-
-function UnsentMessage({
-  text,
-  chat,
-}: {
-  text: string;
-  chat: IdeaChat;
-}): ReactElement {
-  return (
-    <>
-      <MessageBubble role="user" text={text} />
-      {chat.isWaiting && <TypingIndicator />}
-      {chat.errorMessage !== undefined && (
-        <View className="items-end">
-          <Text
-            role="alert"
-            variant="detail"
-            tone="destructive"
-            className="text-right"
-          >
-            {chat.errorMessage}
-          </Text>
-          <Button label="Retry" variant="link" onPress={chat.retryMessage} />
-        </View>
-      )}
-    </>
-  );
-}
 
 interface ChatProps {
   conversationId: string;
@@ -65,6 +37,12 @@ export function Chat({ conversationId, homeId }: ChatProps): ReactElement {
     ? Math.min(chosenIndex, proposal.approaches.length - 1)
     : null;
   const save = useSaveIdea(conversationId, approachIndex);
+
+  const saveButtonProps = {
+    isDisabled: !isOnline,
+    isBusy: save.isRunning,
+    onPress: save.run,
+  };
 
   useDiscardGuard(
     (draft !== '' || chat.errorMessage !== undefined) && !save.isRunning,
@@ -110,24 +88,22 @@ export function Chat({ conversationId, homeId }: ChatProps): ReactElement {
                 selectedIndex={approachIndex}
                 onSelect={setChosenIndex}
               />
-              {isOnline && conversation.suggestedReplies.length > 0 && (
-                <ChipGroup>
-                  {conversation.suggestedReplies.map(reply => (
-                    <Chip
-                      key={reply}
-                      label={reply}
-                      onPress={() => sendMessage(reply)}
-                    />
-                  ))}
-                </ChipGroup>
+              {proposal && (
+                <Button label="Save as project" {...saveButtonProps} />
               )}
-              <Button
-                label={proposal ? 'Save as project' : 'Save without a range'}
-                variant={proposal ? 'primary' : 'link'}
-                isDisabled={!isOnline}
-                isBusy={save.isRunning}
-                onPress={save.run}
-              />
+              {isOnline && (
+                <SuggestedReplies
+                  replies={conversation.suggestedReplies}
+                  onSelect={sendMessage}
+                />
+              )}
+              {!proposal && (
+                <Button
+                  label="Save without a range"
+                  variant="link"
+                  {...saveButtonProps}
+                />
+              )}
             </>
           )}
         </View>

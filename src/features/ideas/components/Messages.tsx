@@ -2,13 +2,14 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Conversation } from '../../../shared/api/types';
-import { Spinner, Text } from '../../../shared/ui';
+import { Button, Spinner, Text } from '../../../shared/ui';
+import type { IdeaChat } from '../hooks/useIdeaChat';
 
 const BUBBLE_CLASSES = 'max-w-[85%] rounded-2xl px-4 py-2.5';
 
 type Message = Pick<Conversation['messages'][number], 'role' | 'text'>;
 
-export function MessageBubble({ role, text }: Message): ReactElement {
+function MessageBubble({ role, text }: Message): ReactElement {
   const isOwn = role === 'user';
   return (
     <View
@@ -40,7 +41,7 @@ export function MessageList({
   );
 }
 
-export function TypingIndicator(): ReactElement {
+function TypingIndicator(): ReactElement {
   return (
     <View
       className={clsx(
@@ -53,5 +54,33 @@ export function TypingIndicator(): ReactElement {
         Thinking…
       </Text>
     </View>
+  );
+}
+
+export function UnsentMessage({
+  text,
+  chat,
+}: {
+  text: string;
+  chat: IdeaChat;
+}): ReactElement {
+  return (
+    <>
+      <MessageBubble role="user" text={text} />
+      {chat.isWaiting && <TypingIndicator />}
+      {chat.errorMessage !== undefined && (
+        <View className="items-end">
+          <Text
+            role="alert"
+            variant="detail"
+            tone="destructive"
+            className="text-right"
+          >
+            {chat.errorMessage}
+          </Text>
+          <Button label="Retry" variant="link" onPress={chat.retryMessage} />
+        </View>
+      )}
+    </>
   );
 }

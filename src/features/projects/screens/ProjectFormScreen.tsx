@@ -39,7 +39,7 @@ export function ProjectFormScreen({
         form={form}
         name="title"
         label="Title"
-        placeholder="Replace the fence"
+        placeholder="e.g. Replace the fence"
       />
       {isNew && <HomeSelectField form={form} name="homeId" />}
       {isNew && (

@@ -70,9 +70,7 @@ export function EvidenceSection({
         className="gap-3"
       >
         <View className="border-l-[3px] border-primary pl-3">
-          <Text variant="detail">
-            “{finding.evidenceQuote.replace(/\s+/g, ' ')}”
-          </Text>
+          <Text variant="detail">“{finding.evidenceQuote}”</Text>
         </View>
         {finding.hasEvidenceImage && (
           <EvidenceImage finding={finding} documentId={documentId} />

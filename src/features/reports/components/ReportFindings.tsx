@@ -1,17 +1,21 @@
+import { useIsFetching } from '@tanstack/react-query';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import Send from 'lucide-react-native/icons/send';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { queryKeys } from '../../../shared/api/queryKeys';
 import type { Report } from '../../../shared/api/types';
 import { useStackNavigation } from '../../../shared/navigation/routes';
+import { useRows } from '../../../shared/sync';
 import {
   Button,
   Chip,
   ChipGroup,
   Disclaimer,
   EmptyState,
+  RowsSkeleton,
   SplitRow,
   Text,
 } from '../../../shared/ui';
@@ -49,6 +53,23 @@ function ReportFooter({ report }: { report: Report }): ReactElement {
         />
       </View>
     </View>
+  );
+}
+
+function NoFindings({ report }: { report: Report }): ReactElement {
+  const { loadError } = useRows();
+  const isFetching =
+    useIsFetching({ queryKey: queryKeys.list('findings') }) > 0;
+  // A report can be fetched as ready before its findings have arrived.
+  if (report.findingCount > 0 && (isFetching || loadError)) {
+    return <RowsSkeleton />;
+  }
+  return (
+    <EmptyState
+      icon={FileCheck}
+      title="No findings detected"
+      message="Nothing in this file reads like a problem to fix."
+    />
   );
 }
 
@@ -94,13 +115,7 @@ export function ReportFindings({ report }: { report: Report }): ReactElement {
       findings={findings}
       grouping={grouping}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        <EmptyState
-          icon={FileCheck}
-          title="No findings detected"
-          message="Nothing in this file reads like a problem to fix."
-        />
-      }
+      ListEmptyComponent={<NoFindings report={report} />}
       ListFooterComponent={<ReportFooter report={report} />}
     />
   );

@@ -89,7 +89,10 @@ export class ReportImporter {
       inspectionDate,
     });
 
-    await rowCache.storeRow('documents', document);
+    // For a file that was imported before, the server keeps the first document.
+    if (report.documentId === document.id) {
+      await rowCache.storeRow('documents', document);
+    }
     await rowCache.storeRow('reports', report);
     return report;
   }

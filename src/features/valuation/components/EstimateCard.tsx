@@ -75,7 +75,7 @@ export function EstimateCard({
       </View>
       <ValueChart valuePoints={valuePoints} onTouchPoint={setTouchedPoint} />
       <EstimateNotes home={home} estimate={latestEstimate} />
-      <View className="-mb-3 flex-row flex-wrap items-start justify-between gap-x-3 border-t border-border pt-1">
+      <View className="-mb-4 flex-row flex-wrap items-start justify-between gap-x-3 border-t border-border">
         <Button
           label="How this is worked out"
           variant="link"

@@ -25,7 +25,7 @@ export function NoEstimateCard({ home }: { home: Home }): ReactElement {
     <Card>
       <View className="-mb-2 items-center gap-3 pt-3">
         <IconTile icon={ChartSpline} size="medium" />
-        <Text variant="cardTitle" className="text-center">
+        <Text variant="cardTitle" className="px-6 text-center">
           {hasPrice
             ? 'Your first estimate will appear here.'
             : 'Add purchase price to start tracking value.'}

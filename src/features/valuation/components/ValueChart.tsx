@@ -10,7 +10,7 @@ import {
   type ValuePoint,
 } from '../domain/chart';
 
-const HEIGHT = 128;
+const HEIGHT = 108;
 const AXIS_WIDTH = 48;
 /** Leaves room for the marker and for half of a tick label. */
 const PADDING = 8;
@@ -128,6 +128,7 @@ export function ValueChart({
         ))}
       </View>
       <SplitRow className="pl-12">
+        {axisLabels.length === 1 && <View />}
         {axisLabels.map((label, index) => (
           <Text key={index} variant="caption" tone="neutral">
             {label}

@@ -29,15 +29,15 @@ export function listValuePoints(
   return points.sort((left, right) => left.date.localeCompare(right.date));
 }
 
-/** Returns three to five round amounts that span `minimum` to `maximum`. */
+/** Returns up to five round amounts between `minimum` and `maximum`. */
 export function listTicks(minimum: number, maximum: number): number[] {
-  const smallestStep = Math.max((maximum - minimum) / 3, 1);
+  const smallestStep = Math.max((maximum - minimum) / 4, 1);
   const magnitude = 10 ** Math.floor(Math.log10(smallestStep));
   const step =
     ([1, 2, 2.5, 5].find(factor => factor * magnitude >= smallestStep) ?? 10) *
     magnitude;
-  const firstIndex = Math.floor(minimum / step);
-  const tickCount = Math.max(Math.ceil(maximum / step) - firstIndex, 1) + 1;
+  const firstIndex = Math.ceil(minimum / step);
+  const tickCount = Math.floor(maximum / step) - firstIndex + 1;
   return Array.from(
     { length: tickCount },
     (_, index) => (firstIndex + index) * step,
@@ -80,22 +80,15 @@ export function computeChartLayout(
   area: PlotArea,
 ): ChartLayout {
   const times = valuePoints.map(point => Date.parse(point.date));
-  const ticks = listTicks(
-    Math.min(...valuePoints.map(point => point.low)),
-    Math.max(...valuePoints.map(point => point.high)),
-  );
+  const minimum = Math.min(...valuePoints.map(point => point.low));
+  const maximum = Math.max(...valuePoints.map(point => point.high));
   const scaleTime = createScale(
     Math.min(...times),
     Math.max(...times),
     area.left,
     area.right,
   );
-  const scaleAmount = createScale(
-    Math.min(...ticks),
-    Math.max(...ticks),
-    area.bottom,
-    area.top,
-  );
+  const scaleAmount = createScale(minimum, maximum, area.bottom, area.top);
 
   const points = valuePoints.map(point => ({
     ...point,
@@ -110,7 +103,10 @@ export function computeChartLayout(
 
   return {
     points,
-    ticks: ticks.map(amount => ({ amount, y: scaleAmount(amount) })),
+    ticks: listTicks(minimum, maximum).map(amount => ({
+      amount,
+      y: scaleAmount(amount),
+    })),
     line: outline.map(({ x, y }) => `${x},${y}`).join(' '),
     band: [
       ...outline.map(({ x, high }) => `${x},${scaleAmount(high)}`),

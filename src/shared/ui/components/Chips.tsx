@@ -44,7 +44,7 @@ export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
 }
 
 /** Keeps part of the previous chip visible beside the selected one. */
-const SELECTED_CHIP_INSET = 120;
+const SELECTED_CHIP_INSET = 170;
 
 interface FilterChipsProps<Value extends string> {
   label: string;

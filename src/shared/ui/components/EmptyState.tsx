@@ -26,7 +26,7 @@ export function EmptyState({
   return (
     <View className="grow items-center justify-center gap-5 py-10">
       <IconTile icon={icon} tone={tone} size="large" />
-      <View className="max-w-full gap-2">
+      <View className="max-w-full gap-2 px-4">
         <Text role="heading" variant="heading" className="text-center">
           {title}
         </Text>

@@ -37,7 +37,7 @@ export function ListRow({
       <View className="flex-row items-center">
         <Pressable
           role="button"
-          className="min-h-14 flex-1 flex-row items-center gap-3 py-3.5 active:opacity-60"
+          className="min-h-14 flex-1 flex-row items-center gap-3 py-3 active:opacity-60"
           {...props}
         >
           {children}

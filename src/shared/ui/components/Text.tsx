@@ -8,8 +8,8 @@ import {
 import { type Tone, TONES } from '../theme';
 
 const VARIANT_CLASSES = {
-  display: 'text-3xl font-bold',
-  title: 'text-2xl font-bold',
+  display: 'text-[28px] font-bold leading-9 tracking-tight',
+  title: 'text-2xl font-bold tracking-tight',
   heading: 'text-xl font-bold',
   cardTitle: 'text-base font-semibold',
   body: 'text-base',

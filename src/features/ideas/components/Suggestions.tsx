@@ -1,6 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
-import { Chip, EmptyState } from '../../../shared/ui';
+import { Chip, ChipGroup, EmptyState } from '../../../shared/ui';
 
 const STARTERS = [
   'Build a deck',
@@ -30,5 +30,23 @@ export function Starters({
           />
         ))}
     </EmptyState>
+  );
+}
+
+interface SuggestedRepliesProps {
+  replies: string[];
+  onSelect(text: string): void;
+}
+
+export function SuggestedReplies({
+  replies,
+  onSelect,
+}: SuggestedRepliesProps): ReactElement {
+  return (
+    <ChipGroup>
+      {replies.map(reply => (
+        <Chip key={reply} label={reply} onPress={() => onSelect(reply)} />
+      ))}
+    </ChipGroup>
   );
 }
