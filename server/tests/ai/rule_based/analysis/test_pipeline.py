@@ -16,13 +16,20 @@ def test_sample_report_gives_each_finding_once(tmp_path):
     ]
 
 
-def test_finding_quotes_its_title_and_text():
-    [finding] = extract_findings(build_pages("", "## Leaking faucet\nThe kitchen faucet drips."))
+def test_quote_starts_at_statement():
+    pages = build_pages("", "## Leaking faucet\nLocation: Kitchen\n\nThe spout drips.")
 
-    assert (finding.evidence_page, finding.evidence_quote) == (
-        2,
-        "Leaking faucet The kitchen faucet drips.",
-    )
+    [finding] = extract_findings(pages)
+
+    assert (finding.evidence_page, finding.evidence_quote) == (2, "The spout drips.")
+
+
+def test_title_tells_equal_quotes_apart():
+    pages = build_pages("## Cracked wall\nIt is damaged.\n## Cracked floor\nIt is damaged.")
+
+    quotes = [finding.evidence_quote for finding in extract_findings(pages)]
+
+    assert quotes == ["Cracked wall It is damaged.", "Cracked floor It is damaged."]
 
 
 def test_inspector_price_overrides_catalog():

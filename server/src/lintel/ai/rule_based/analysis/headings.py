@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import groupby
 
-from lintel.ai.rule_based.analysis.paragraphs import Paragraph, ends_sentence, is_same_row
+from lintel.ai.rule_based.analysis.paragraphs import Paragraph, ends_sentence
 from lintel.ai.rule_based.analysis.ratings import is_rating
 from lintel.ai.rule_based.analysis.vocabulary import VOCABULARY, compile_phrases, has_word_class
 from lintel.extraction.models import Page
@@ -74,7 +74,7 @@ def _find_headings(paragraphs: Sequence[Paragraph]) -> set[Paragraph]:
 
 def is_beside(first: Paragraph, second: Paragraph) -> bool:
     """Return whether the paragraphs are cells of one table row."""
-    return first.page is second.page and is_same_row(first.first_line, second.first_line)
+    return first.page is second.page and first.first_line.is_same_row(second.first_line)
 
 
 def _is_heading(paragraph: Paragraph, body_size: float) -> bool:

@@ -76,10 +76,6 @@ def build_paragraphs(pages: Sequence[Page]) -> list[Paragraph]:
     return [paragraph for paragraph in paragraphs if _WORD.search(paragraph.text)]
 
 
-def is_same_row(first: TextLine, second: TextLine) -> bool:
-    return first.box.get_vertical_overlap(second.box) > min(first.box.height, second.box.height) / 2
-
-
 def ends_sentence(text: str) -> bool:
     return text.rstrip("\"')\u201d").endswith((".", "!", "?"))
 

@@ -2,10 +2,12 @@
 
 from collections.abc import Sequence
 
+from lintel.ai.catalog.index import load_index
 from lintel.ai.rule_based.analysis.classification import select_findings
 from lintel.ai.rule_based.analysis.description import describe_finding
 from lintel.ai.rule_based.analysis.merging import merge_repeats
 from lintel.ai.rule_based.analysis.segmentation import segment_pages
+from lintel.ai.rule_based.analysis.sentences import train_classifier
 from lintel.ai.schemas import FindingDraft
 from lintel.extraction.models import Page
 from lintel.extraction.running_headers import drop_running_headers
@@ -15,3 +17,9 @@ def extract_findings(pages: Sequence[Page]) -> list[FindingDraft]:
     blocks = segment_pages(drop_running_headers(pages))
     groups = merge_repeats(select_findings(blocks))
     return [describe_finding(group) for group in groups]
+
+
+def preload_analysis() -> None:
+    """Do the one-time work that the process's first report would otherwise wait for."""
+    train_classifier()
+    load_index()
