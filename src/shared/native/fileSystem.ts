@@ -15,9 +15,14 @@ export function toAbsolutePath(fileUri: string): string {
   return decodeURIComponent(fileUri.replace(FILE_SCHEME, ''));
 }
 
+/** Returns the extension with its dot, or '' when there is none. */
+export function getExtension(name: string): string {
+  return /\.\w{1,5}$/.exec(name)?.[0] ?? '';
+}
+
 /** Makes `name` valid as one path segment, and keeps its extension. */
 export function sanitizeFileName(name: string): string {
-  const extension = /\.\w{1,5}$/.exec(name)?.[0] ?? '';
+  const extension = getExtension(name);
   const stem = name
     .slice(0, name.length - extension.length)
     .replace(/^\.|[/\\:]/g, '_');

@@ -37,9 +37,15 @@ test('replaces the copy of an earlier share', async () => {
   expect(disk.get('/app/Caches/share/Repair request.pdf')).toBe('%PDF');
 });
 
+test("adds the file's extension to a name that has none", async () => {
+  await shareFile({ ...FILE, name: 'Roof quote' });
+
+  expect([...disk.keys()]).toContain('/app/Caches/share/Roof quote.pdf');
+});
+
 test.each([
-  ['../Unit 1/2.zip', '_._Unit 1_2.zip'],
-  [`${'🏠'.repeat(70)}.zip`, `${'🏠'.repeat(59)}.zip`],
+  ['../Unit 1/2.pdf', '_._Unit 1_2.pdf'],
+  [`${'🏠'.repeat(70)}.pdf`, `${'🏠'.repeat(59)}.pdf`],
 ])('makes a valid file name, case %#', async (name, expectedName) => {
   await shareFile({ ...FILE, name });
 
