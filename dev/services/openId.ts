@@ -22,11 +22,19 @@ export async function requestIdToken({
   nonce,
 }: OpenIdRequest): Promise<string | null> {
   const email = localStorage.getItem(EMAIL_KEY);
-  const user = await createUserManager(issuer, clientId).signinPopup({
-    nonce,
-    extraTokenParams: email ? { email } : {},
-  });
-  return user.id_token ?? null;
+  try {
+    const user = await createUserManager(issuer, clientId).signinPopup({
+      nonce,
+      extraTokenParams: email ? { email } : {},
+      popupAbortOnClose: true,
+    });
+    return user.id_token ?? null;
+  } catch (error) {
+    if (error instanceof Error && error.message === 'Popup closed by user') {
+      return null;
+    }
+    throw error;
+  }
 }
 
 /** Runs in the popup, which only forwards its URL and so needs no settings. */
