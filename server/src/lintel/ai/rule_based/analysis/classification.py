@@ -26,14 +26,17 @@ LAYOUT_WEIGHT = 0.6
 LAYOUT_REGULARIZATION = 10
 ACTION_WEIGHT = 0.3
 RATING_WEIGHT = 0.25
+REPEAT_WEIGHT = 0.1
 DENIAL_WEIGHT = 0.25
 EXCLUDED_FACTOR = 0.75
-FRAGMENT_FACTOR = 0.4
+FORM_TEXT_FACTOR = 0.4
 BOILERPLATE_DECAY = 0.6
 OPENING_LENGTH = 50
 MIN_PROSE_LENGTH = 25
 MAX_CONTEXT_DEPTH = 3
 MIN_REMARK_WORD_COUNT = 3
+# The last two are how the Wingdings empty box is extracted.
+EMPTY_BOXES = ("\N{BALLOT BOX}", "\xa8", "\uf0a8")
 
 _CHECK_BOX = re.compile(r" (?:X|[^\x00-\x7f\u2013\u2014\u2022]) ")
 _EXCLUDED_HEADING = compile_phrases(VOCABULARY["excluded_headings"])
@@ -50,8 +53,10 @@ class _Context(Enum):
 def select_findings(blocks: Sequence[Block]) -> list[Block]:
     if not blocks:
         return []
-    wording_scores = [_score_wording(block) for block in blocks]
-    layout_scores = _score_layout(blocks, wording_scores)
+    repeats = _find_repeats(blocks)
+    wording_scores = [_score_wording(block, is_repeated=block in repeats) for block in blocks]
+    features = [_extract_layout_features(block, is_repeated=block in repeats) for block in blocks]
+    layout_scores = _score_layout(features, wording_scores)
     return [
         block
         for block, wording, layout in zip(blocks, wording_scores, layout_scores, strict=True)
@@ -59,22 +64,25 @@ def select_findings(blocks: Sequence[Block]) -> list[Block]:
     ]
 
 
-def _score_wording(block: Block) -> float:
-    """Return a score from 0 to 1, from the block's sentences, title, rating and headings."""
+def _score_wording(block: Block, *, is_repeated: bool) -> float:
+    """Return a score of at most 1, from the block's sentences, title, rating and headings."""
     score = _score_sentences(block)
-    if _is_fragment(block):
-        score *= FRAGMENT_FACTOR
+    if _is_form_text(block):
+        score *= FORM_TEXT_FACTOR
+    if is_repeated:
+        score += REPEAT_WEIGHT
     context = _get_context(block)
     if context is _Context.RATED or has_word_class(block.title_text, "defect", "hazard"):
         score += RATING_WEIGHT
-    if context is _Context.EXCLUDED:
-        # Squaring spares a clear defect, in case the heading does not really cover it.
-        return EXCLUDED_FACTOR * min(score, 1) ** 2
-    return min(score, 1)
+    score = min(score, 1)
+    # Squaring spares a clear defect, in case the heading does not really cover it.
+    return EXCLUDED_FACTOR * score * abs(score) if context is _Context.EXCLUDED else score
 
 
-def _is_fragment(block: Block) -> bool:
-    """Return whether the block is a form's label, value or row of options, and not a remark."""
+def _is_form_text(block: Block) -> bool:
+    """Return whether the block is a form's label, value or option, and not a remark."""
+    if block.first_paragraph.marker in EMPTY_BOXES:
+        return True
     if block.title or any(ends_sentence(sentence.text) for sentence in block.sentences):
         return False
     return (
@@ -82,6 +90,10 @@ def _is_fragment(block: Block) -> bool:
         or len(_CHECK_BOX.findall(block.text)) > 1
         or not has_word_class(block.text, "defect", "negation", "repair", "recommendation")
     )
+
+
+def _is_prose(block: Block) -> bool:
+    return ends_sentence(block.sentences[0].text) and len(block.text) >= MIN_PROSE_LENGTH
 
 
 def _score_sentences(block: Block) -> float:
@@ -120,35 +132,34 @@ def _classify_heading(text: str) -> _Context:
     return _Context.FINDINGS if _FINDING_HEADING.search(text) else _Context.NEUTRAL
 
 
-def _score_layout(blocks: Sequence[Block], wording_scores: list[float]) -> list[float]:
+def _score_layout(features: list[list[str]], wording_scores: list[float]) -> list[float]:
     """Return the wording score that each block's layout predicts, fitted on this report alone.
 
     A report sets its findings alike: in red, numbered, under one rating, or repeated in a summary.
     The fit finds which, so an unusually worded finding gains from the others that look like it.
     """
-    features = [
-        _extract_layout_features(block, is_repeated=is_repeated)
-        for block, is_repeated in zip(blocks, _flag_repeats(blocks), strict=True)
-    ]
     matrix = CountVectorizer(analyzer=list, dtype=float).fit_transform(features)
     model = Ridge(alpha=LAYOUT_REGULARIZATION).fit(matrix, wording_scores)
     return list(model.predict(matrix))
 
 
-def _flag_repeats(blocks: Sequence[Block]) -> list[bool]:
-    openings = [
-        "".join(block.text.split(maxsplit=OPENING_LENGTH))[:OPENING_LENGTH] for block in blocks
-    ]
-    page_numbers = defaultdict(set)
-    for block, opening in zip(blocks, openings, strict=True):
-        page_numbers[opening].add(block.page_number)
-    return [len(page_numbers[opening]) > 1 for opening in openings]
+def _find_repeats(blocks: Sequence[Block]) -> set[Block]:
+    """Return the prose blocks whose opening words are also on another page, as in a summary."""
+    groups: dict[str, list[Block]] = defaultdict(list)
+    for block in filter(_is_prose, blocks):
+        groups[block.text.replace(" ", "")[:OPENING_LENGTH]].append(block)
+    return {
+        block
+        for group in groups.values()
+        if group[0].page_number != group[-1].page_number
+        for block in group
+    }
 
 
 def _extract_layout_features(block: Block, *, is_repeated: bool) -> list[str]:
     paragraph, headings = block.first_paragraph, block.headings[-2:]
     line = paragraph.lines[-1]
-    is_prose = ends_sentence(block.sentences[0].text) and len(block.text) >= MIN_PROSE_LENGTH
+    is_prose = _is_prose(block)
     style = f"{round(line.font_size)} {line.is_bold} {line.color} {is_prose}"
     context = _get_context(block).name
     return [

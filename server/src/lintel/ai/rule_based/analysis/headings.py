@@ -19,6 +19,8 @@ MAX_ITEM_HEADING_COUNT = 4
 MIN_OUTLINE_STYLE_COUNT = 5
 MIN_TITLE_STYLE_RATIO = 0.25
 MIN_MIXED_STYLE_RATIO = 0.05
+# Keeps one or two headings from deciding for their whole style.
+STYLE_PSEUDOCOUNT = 4
 
 FIELD_LABEL = compile_phrases(VOCABULARY["field_labels"], r"{} ?:")
 
@@ -67,20 +69,15 @@ def _find_headings(paragraphs: Sequence[Paragraph]) -> set[Paragraph]:
     for paragraph in paragraphs:
         if ends_sentence(paragraph.text):
             prose = paragraph
-        elif _is_heading(paragraph, body_size) and not (prose and is_beside(prose, paragraph)):
+        elif _is_heading(paragraph, body_size) and not (prose and paragraph.is_beside(prose)):
             headings.add(paragraph)
     return headings
-
-
-def is_beside(first: Paragraph, second: Paragraph) -> bool:
-    """Return whether the paragraphs are cells of one table row."""
-    return first.page is second.page and first.first_line.is_same_row(second.first_line)
 
 
 def _is_heading(paragraph: Paragraph, body_size: float) -> bool:
     text, line = paragraph.text, paragraph.first_line
     words = text.split()
-    if len(words) > MAX_HEADING_WORD_COUNT or FIELD_LABEL.match(text):
+    if len(words) > MAX_HEADING_WORD_COUNT or FIELD_LABEL.match(text) or "$" in text:
         return False
     if line.font_size >= MIN_HEADING_SIZE_RATIO * body_size or text.isupper():
         return True
@@ -130,9 +127,9 @@ def _find_titles(headings: set[Paragraph]) -> set[Paragraph]:
     defect_flags: dict[Style, dict[str, bool]] = defaultdict(dict)
     for heading in headings:
         defect_flags[get_style(heading)][heading.text] = _names_defect(heading)
-    # The added counts keep one or two headings from deciding for their style.
     ratios = {
-        style: sum(flags.values()) / (len(flags) + 4) for style, flags in defect_flags.items()
+        style: sum(flags.values()) / (len(flags) + STYLE_PSEUDOCOUNT)
+        for style, flags in defect_flags.items()
     }
     return {
         heading

@@ -18,7 +18,8 @@ FONT_SIZE_TOLERANCE = 0.15
 MIN_PROSE_LENGTH = 40
 WRAP_TOLERANCE_CHARACTERS = 3
 
-_BULLET = r"[^\w\s(\[\"'$#&\u2018\u201c]\s*|[oe]\s(?=[A-Z])"
+# Symbol fonts and OCR give some bullets as letters.
+_BULLET = r"[^\w\s(\[\"'$#&\u2018\u201c]\s*|[oe\xc0-\xff]\s(?=[A-Z])"
 _NUMBER = r"(?:[A-Z]|\d\d?)(?:\.(?:\d\d?|[A-Z]))+[.:]?|\(?(?:\d{1,3}|[A-Za-z]|[IVX]{2,4})[.)]"
 _MARKER = re.compile(rf"(?:{_BULLET}|(?:{_NUMBER})(?:\s+|(?<=\d)(?=[A-Z]{{3}}))){{1,4}}")
 _LABEL = re.compile(r"[A-Z][\w()/&, ]{1,30}:(\s|$)")
@@ -56,6 +57,10 @@ class Paragraph:
     def text(self) -> str:
         """The text after the marker."""
         return " ".join(line.text for line in self.lines).removeprefix(self.marker).strip()
+
+    def is_beside(self, other: "Paragraph") -> bool:
+        """Return whether the paragraphs are cells of one table row."""
+        return self.page is other.page and self.first_line.is_same_row(other.first_line)
 
 
 def build_paragraphs(pages: Sequence[Page]) -> list[Paragraph]:

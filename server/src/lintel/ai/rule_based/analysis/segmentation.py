@@ -6,9 +6,9 @@ from functools import cached_property
 
 from lintel.ai.rule_based.analysis.captions import find_captions
 from lintel.ai.rule_based.analysis.check_marks import read_check_marks
-from lintel.ai.rule_based.analysis.headings import FIELD_LABEL, build_sections, is_beside
+from lintel.ai.rule_based.analysis.headings import FIELD_LABEL, build_sections
 from lintel.ai.rule_based.analysis.paragraphs import Paragraph, build_paragraphs, ends_sentence
-from lintel.ai.rule_based.analysis.ratings import is_rating, split_label
+from lintel.ai.rule_based.analysis.ratings import split_label
 from lintel.ai.rule_based.analysis.sentences import (
     FOLLOW_UP_KINDS,
     Sentence,
@@ -99,28 +99,33 @@ def _build_paragraph_blocks(pages: Sequence[Page]) -> list[Block]:
 def _continues_block(previous: Block, block: Block) -> bool:
     """Return whether `block`, a single paragraph, is part of the remark that `previous` starts."""
     opening, paragraph = previous.first_paragraph, block.first_paragraph
-    if (
-        block.page_number > previous.page_number + 1
-        or len(previous.paragraphs) >= MAX_PARAGRAPH_COUNT
-    ):
+    is_distant = block.page_number > previous.page_number + 1
+    if is_distant or len(previous.paragraphs) >= MAX_PARAGRAPH_COUNT:
         return False
-    if new_headings := [item for item in block.headings if item not in previous.headings]:
-        return all(is_rating(item.text) for item in new_headings) and _is_follow_up(block)
+    if new_headings := _list_new_headings(previous, block):
+        are_field_labels = all(FIELD_LABEL.match(f"{text}:") for text in new_headings)
+        return are_field_labels and previous.has_defect_sentence
     if FIELD_LABEL.match(paragraph.text) or FIELD_LABEL.fullmatch(previous.paragraphs[-1].text):
         return True
-    if is_beside(opening, paragraph):
+    if paragraph.is_beside(opening):
         return previous.has_defect_sentence or ends_sentence(opening.text)
     if paragraph.marker:
         return paragraph.marker_shape != opening.marker_shape and _is_subitem(previous, block)
-    if all(FIELD_LABEL.match(item.text) for item in previous.paragraphs):
-        return not previous.has_defect_sentence or previous.title is not None
     return _elaborates_block(previous, block) or paragraph.text[0].islower() or _is_follow_up(block)
+
+
+def _list_new_headings(previous: Block, block: Block) -> list[str]:
+    """Return the headings between the blocks, without those that a new page only restates."""
+    texts = [item.text for item in block.headings if item not in previous.headings]
+    if block.page_number == previous.page_number or block.title:
+        return texts
+    return [text for text in texts if text not in previous.heading_texts]
 
 
 def _elaborates_block(previous: Block, block: Block) -> bool:
     """Return whether unmarked text belongs to the titled, labeled or numbered remark above it."""
     opening, first_sentence = previous.first_paragraph, previous.sentences[0]
-    if previous.title:
+    if previous.title or (FIELD_LABEL.match(opening.text) and not previous.has_defect_sentence):
         return True
     if ends_sentence(first_sentence.text):
         is_new_defect = block.sentences[0].defect_probability >= MIN_NEW_DEFECT_PROBABILITY
@@ -143,9 +148,8 @@ def _is_subitem(previous: Block, item: Block) -> bool:
     """Return whether the list item completes a sentence of `previous`, such as "These include:"."""
     if not any(paragraph.text.endswith(":") for paragraph in previous.paragraphs):
         return False
-    if item.text[0].islower() or not item.has_defect_sentence:
-        return True
-    return previous.title is not None or previous.first_paragraph.is_numbered
+    is_phrase = item.text[0].islower() or not (ends_sentence(item.text) or item.has_defect_sentence)
+    return is_phrase or previous.title is not None or previous.first_paragraph.is_numbered
 
 
 def _join_blocks(first: Block, second: Block) -> Block:

@@ -21,6 +21,8 @@ from lintel.ai.rule_based.analysis.vocabulary import (
 )
 
 NEGATION_WINDOW = 6
+# Which part or room a sentence names says nothing of its kind, so only the class is a feature.
+NOUN_CLASSES = ("component", "room", "position", "number")
 
 FILLER_PHRASE = compile_phrases(VOCABULARY["filler_phrases"])
 _SENTENCE_BOUNDARY = re.compile(r"(?<=[\w)\"\u201d]{2}[.!?])\s+(?=[A-Z(])")
@@ -105,7 +107,9 @@ def _extract_features(text: str) -> list[str]:
     """Return stems, word classes, their adjacent pairs, and the classes that a negation covers."""
     words = split_words(FILLER_PHRASE.sub("", text).replace("and/or", "and"))
     tokens = [get_word_class(word) or word for word in words]
-    features = [f"stem={stem_word(word)}" for word in words]
+    features = [
+        f"stem={stem_word(word)}" for word in words if get_word_class(word) not in NOUN_CLASSES
+    ]
     features += [f"{first} {second}" for first, second in pairwise(["^", *tokens, "$"])]
     negation_end = -1
     for index, token in enumerate(tokens):

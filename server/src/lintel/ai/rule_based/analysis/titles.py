@@ -15,7 +15,7 @@ MAX_VAGUE_LENGTH = 40
 MIN_CLAUSE_LENGTH = 30
 MAX_SENTENCE_LENGTH = 400
 MAX_LABEL_WORD_COUNT = 6
-MAX_SUBJECT_LENGTH = 32
+MAX_SUBJECT_LENGTH = 26
 MIN_HEADLINE_WORD_COUNT = 2
 
 _PHRASES = read_toml(DATA_DIRECTORY / "titles.toml")
@@ -24,7 +24,7 @@ _REPLACED_PHRASE = compile_phrases(_REPLACEMENTS, r"{}(?![/-])")
 _GENERIC_LABEL = compile_phrases(_PHRASES["generic_labels"])
 _OPENING = compile_phrases(_PHRASES["openings"], r"^\W*(?:{}\W*)*")
 _CLAUSE_START = compile_phrases(_PHRASES["clause_starts"], r"[;:] | [-\u2013] | {}")
-_PHRASE_START = compile_phrases(_PHRASES["phrase_starts"], r", | / | {}")
+_PHRASE_START = compile_phrases(_PHRASES["phrase_starts"], " {}")
 _COMMA = re.compile(", ")
 _VAGUE_PART = compile_phrases(
     part + ending for part in _PHRASES["vague_parts"] for ending in ("", "s")
