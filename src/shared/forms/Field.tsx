@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
-import { Icon, Text, useIsNarrowScreen } from '../ui';
+import { Icon, Text, useAnnouncement, useIsNarrowScreen } from '../ui';
 
 export interface FieldProps<Values extends FieldValues> {
   form: UseFormReturn<Values>;
@@ -25,6 +25,7 @@ export function FieldLayout({
   errorMessage,
   children,
 }: FieldLayoutProps): ReactElement {
+  useAnnouncement(errorMessage);
   return (
     <View className="gap-1.5 pb-1">
       <Text variant="label">{label}</Text>
@@ -33,7 +34,7 @@ export function FieldLayout({
         <View
           accessible
           role="alert"
-          aria-live="polite"
+
           className="flex-row gap-1.5"
         >
           <View className="pt-0.5">

@@ -6,6 +6,7 @@ import { useDiscardGuard } from '../navigation/useDiscardGuard';
 import { useIsOnline } from '../sync';
 import { Button, Notice } from '../ui';
 import type { FormModel } from './useFormModel';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 interface FormScreenProps<Values extends FieldValues> {
   form: FormModel<Values>;
@@ -26,6 +27,7 @@ export function FormScreen<Values extends FieldValues>({
   children,
 }: FormScreenProps<Values>): ReactElement {
   const navigation = useStackNavigation();
+  const scrollView = useScrollToFocusedInput();
   const isBlocked = !useIsOnline() && isConnectionRequired;
   const { submit, submitError, formState } = form;
 
@@ -57,7 +59,7 @@ export function FormScreen<Values extends FieldValues>({
   );
   return (
     <StackScreen footer={footer}>
-      <ScrollContent>{children}</ScrollContent>
+      <ScrollContent ref={scrollView}>{children}</ScrollContent>
     </StackScreen>
   );
 }

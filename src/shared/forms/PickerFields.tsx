@@ -1,3 +1,4 @@
+import { endOfToday } from 'date-fns/endOfToday';
 import { parseISO } from 'date-fns/parseISO';
 import type { LucideIcon } from 'lucide-react-native';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -67,7 +68,7 @@ export function DateField<Values extends FieldValues>({
           <DatePicker
             label={label}
             value={isEmpty ? null : parseISO(field.value)}
-            maximumDate={new Date()}
+            maximumDate={endOfToday()}
             onChange={date => field.onChange(formatIsoDate(date))}
           >
             <PickerBox

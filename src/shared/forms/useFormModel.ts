@@ -7,7 +7,7 @@ import {
 } from 'react-hook-form';
 import type { AnyObjectSchema, ObjectSchema } from 'yup';
 import { getErrorMessage } from '../api/errors';
-import { type Action, useAction } from '../ui';
+import { type Action, useAction, useAnnouncement } from '../ui';
 
 export interface FormModel<
   Values extends FieldValues,
@@ -43,5 +43,8 @@ export function useFormModel<Values extends FieldValues>({
     }),
   );
 
-  return { ...form, submit, submitError: form.formState.errors.root?.message };
+  const submitError = form.formState.errors.root?.message;
+  useAnnouncement(submitError);
+
+  return { ...form, submit, submitError };
 }

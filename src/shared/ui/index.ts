@@ -25,4 +25,5 @@ export { type Deletion, type MenuItem, useDialogs } from './dialogs/useDialogs';
 export { listOptions, type Option, type Presentation } from './options';
 export { type Tone, TONES, useColors, useIsDarkMode } from './theme';
 export { type Action, useAction } from './useAction';
+export { useAnnouncement } from './useAnnouncement';
 export { useIsNarrowScreen } from './useIsNarrowScreen';

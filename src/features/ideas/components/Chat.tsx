@@ -7,7 +7,7 @@ import {
 } from '../../../shared/layout';
 import { useDiscardGuard } from '../../../shared/navigation/useDiscardGuard';
 import { useIsOnline } from '../../../shared/sync';
-import { Button } from '../../../shared/ui';
+import { Button, useAnnouncement } from '../../../shared/ui';
 import { useIdeaChat } from '../hooks/useIdeaChat';
 import { useSaveIdea } from '../hooks/useSaveIdea';
 import { Composer } from './Composer';
@@ -44,6 +44,7 @@ export function Chat({ conversationId, homeId }: ChatProps): ReactElement {
     onPress: save.run,
   };
 
+  useAnnouncement(chat.errorMessage ?? messages.at(-1)?.text);
   useDiscardGuard(
     (draft !== '' || chat.errorMessage !== undefined) && !save.isRunning,
   );

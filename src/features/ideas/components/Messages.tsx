@@ -50,9 +50,7 @@ function TypingIndicator(): ReactElement {
       )}
     >
       <Spinner tone="neutral" />
-      <Text tone="neutral" aria-live="polite">
-        Thinking…
-      </Text>
+      <Text tone="neutral">Thinking…</Text>
     </View>
   );
 }

@@ -45,7 +45,7 @@ export function Notice({
 
   if (!onPress) {
     return (
-      <View accessible role="alert" aria-live="polite" className={className}>
+      <View accessible role="alert" className={className}>
         {content}
       </View>
     );

@@ -17,6 +17,7 @@ export function ProgressBar({
   const percent = Math.round(Math.min(fraction, 1) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, Text, View } from 'react-native';
+import { Keyboard, StyleSheet, Text, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../useAnnouncement';
 
 const DISPLAY_DURATION_MS = 5000;
 /** Clears the tab bar and a screen's footer. */
@@ -15,8 +16,10 @@ interface ToastProps {
 export function Toast({ message, onHide }: ToastProps): ReactElement {
   const insets = useSafeAreaInsets();
 
+  useAnnouncement(message);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    // An open keyboard would cover the message.
+    Keyboard.dismiss();
     const timer = setTimeout(onHide, DISPLAY_DURATION_MS);
     return () => clearTimeout(timer);
   }, [message, onHide]);
