@@ -17,6 +17,7 @@ interface TokenSourceOptions {
 /** Supplies access tokens, and refreshes once for any number of 401s. */
 export class TokenSource {
   private pendingRefresh?: Promise<void>;
+  private isReplacing = false;
 
   constructor(
     private tokens: Tokens,
@@ -40,10 +41,20 @@ export class TokenSource {
     }
   }
 
-  /** Saves first: once a refresh token is used, its predecessor is void. */
-  async replaceTokens(session: SessionResponse): Promise<void> {
-    await this.options.saveSession(session);
-    this.tokens = session;
+  /**
+   * Runs a request that revokes the current tokens and returns new ones, such as
+   * a password change. Until it ends, a refused refresh does not end the session.
+   */
+  async replaceTokens(
+    requestSession: () => Promise<{ data: SessionResponse }>,
+  ): Promise<void> {
+    this.isReplacing = true;
+    try {
+      const response = await requestSession();
+      await this.storeTokens(response.data);
+    } finally {
+      this.isReplacing = false;
+    }
   }
 
   /** Calls `sendRequest`, and once more with a new token after a 401. */
@@ -67,17 +78,27 @@ export class TokenSource {
     await this.options.publicApi.post('/auth/logout', { refreshToken });
   }
 
+  /** Saves first: once a refresh token is used, its predecessor is void. */
+  private async storeTokens(session: SessionResponse): Promise<void> {
+    await this.options.saveSession(session);
+    this.tokens = session;
+  }
+
   private async refreshTokens(): Promise<void> {
     const { refreshToken } = this.tokens;
+    // A password change may replace the tokens during the request.
+    const isTokenCurrent = (): boolean =>
+      this.tokens.refreshToken === refreshToken;
     try {
       const response = await this.options.publicApi.post<SessionResponse>(
         '/auth/refresh',
         { refreshToken },
       );
-      await this.replaceTokens(response.data);
+      if (isTokenCurrent()) {
+        await this.storeTokens(response.data);
+      }
     } catch (error) {
-      // A password change may have replaced the token during the request.
-      if (hasStatus(error, 401) && this.tokens.refreshToken === refreshToken) {
+      if (hasStatus(error, 401) && isTokenCurrent() && !this.isReplacing) {
         this.options.onRefreshRefused();
       }
       throw error;

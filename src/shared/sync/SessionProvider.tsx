@@ -1,4 +1,5 @@
 import {
+  type Query,
   QueryClientProvider,
   useQueries,
   type UseQueryResult,
@@ -6,11 +7,14 @@ import {
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { LIST_RESOURCES } from '../api/queryKeys';
 import { createRequiredContext } from '../createRequiredContext';
+import { useCanConnect } from './connectivity';
 import { useLiveUpdates } from './live/useLiveUpdates';
 import { applyEdits } from './outbox/applyEdits';
 import { useEdits } from './outbox/hooks';
 import { type AccountRows, getListQuery, type Row } from './resources';
 import { type Session, SessionContext, useSession } from './session';
+
+const FAILED_FETCH_RETRY_MS = 10_000;
 
 interface LoadStatus {
   /** True once every list has been fetched or restored. */
@@ -40,11 +44,20 @@ function combineLists(
   };
 }
 
+/** An open socket does not repeat a notification whose refetch failed. */
+function getRetryInterval(query: Query<Row[]>): number | false {
+  return query.state.status === 'error' && FAILED_FETCH_RETRY_MS;
+}
+
 function RowsProvider({ children }: { children: ReactNode }): ReactElement {
   const { api } = useSession();
   const edits = useEdits();
+  const canConnect = useCanConnect();
   const { serverRows, isLoaded, loadError } = useQueries({
-    queries: LIST_RESOURCES.map(resource => getListQuery(api, resource)),
+    queries: LIST_RESOURCES.map(resource => ({
+      ...getListQuery(api, resource),
+      refetchInterval: canConnect && getRetryInterval,
+    })),
     combine: combineLists,
   });
   useLiveUpdates();

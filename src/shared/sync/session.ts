@@ -75,7 +75,12 @@ export async function startSession(
   ]);
 
   const rowCache = new RowCache(api, queryClient, persister);
-  const fileCache = new FileCache(services, tokens, paths.files);
+  const fileCache = new FileCache(
+    services,
+    tokens,
+    paths.files,
+    abortController.signal,
+  );
   const writer = new RowWriter(outbox, fileCache);
   const sender = new OutboxSender(outbox, rowCache, { api, files, fileCache });
   const stopSending = sender.start(services.network);

@@ -21,11 +21,9 @@ export function ChangePasswordScreen({
     schema,
     defaultValues: { currentPassword: '', newPassword: '' },
     async onSubmit(values) {
-      const response = await api.post<SessionResponse>(
-        '/account/password',
-        values,
+      await tokens.replaceTokens(() =>
+        api.post<SessionResponse>('/account/password', values),
       );
-      await tokens.replaceTokens(response.data);
       showToast('Password changed.');
       navigation.goBack();
     },

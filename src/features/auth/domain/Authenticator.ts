@@ -17,6 +17,10 @@ export type AuthState =
   | { status: 'signedOut'; hasExpired: boolean }
   | { status: 'signedIn'; session: Session };
 
+interface Credentials extends Tokens {
+  user: User;
+}
+
 interface SignInRequests {
   '/auth/login': Schemas['SessionCreate'];
   '/auth/signup': Schemas['UserCreate'];
@@ -37,13 +41,11 @@ export class Authenticator {
   /** Opens the stored session, with or without a network. */
   async restoreSession(): Promise<void> {
     // An unreadable keychain entry, as after a device restore, needs a sign-in.
-    const text = await this.services.secureStorage
-      .getItem(SESSION_KEY)
-      .catch(() => null);
-    if (text === null) {
+    const storedSession = await this.readSession().catch(() => null);
+    if (storedSession === null) {
       this.store.setState({ status: 'signedOut', hasExpired: false }, true);
     } else {
-      await this.openSession(JSON.parse(text));
+      await this.openSession(storedSession);
     }
   }
 
@@ -81,6 +83,11 @@ export class Authenticator {
     }
   }
 
+  private async readSession(): Promise<Credentials | null> {
+    const text = await this.services.secureStorage.getItem(SESSION_KEY);
+    return text === null ? null : JSON.parse(text);
+  }
+
   private saveSession({ user, refreshToken }: SessionResponse): Promise<void> {
     return this.services.secureStorage.setItem(
       SESSION_KEY,
@@ -91,7 +98,7 @@ export class Authenticator {
   private async openSession({
     user,
     ...initialTokens
-  }: Tokens & { user: User }): Promise<void> {
+  }: Credentials): Promise<void> {
     // A refresh that finishes after sign-out must not affect the next user.
     const tokens: TokenSource = new TokenSource(initialTokens, {
       publicApi: this.publicApi,
@@ -108,7 +115,12 @@ export class Authenticator {
     });
     this.activeTokens = tokens;
     const session = await startSession(this.services, user, tokens);
-    this.store.setState({ status: 'signedIn', session }, true);
+    if (this.activeTokens === tokens) {
+      this.store.setState({ status: 'signedIn', session }, true);
+    } else {
+      // Stopped or replaced while it was starting.
+      await session.stop();
+    }
   }
 
   private async closeSession({
@@ -117,7 +129,10 @@ export class Authenticator {
     hasExpired: boolean;
   }): Promise<void> {
     await this.stopSession();
-    await this.services.secureStorage.removeItem(SESSION_KEY);
+    // The session has stopped, so a keychain failure must not leave it on screen.
+    await this.services.secureStorage
+      .removeItem(SESSION_KEY)
+      .catch(() => undefined);
     this.store.setState({ status: 'signedOut', hasExpired }, true);
   }
 }

@@ -34,6 +34,8 @@ export class FileCache {
     private readonly services: Pick<PlatformServices, 'apiUrl' | 'files'>,
     private readonly tokens: TokenSource,
     private readonly directory: string,
+    /** Aborted when the session stops. */
+    private readonly signal: AbortSignal,
   ) {}
 
   /** Copies a picked file out of the picker's temporary directory. */
@@ -113,6 +115,11 @@ export class FileCache {
           path,
         )
         .catch(() => Promise.reject(new AppError('unreachable')));
+      if (this.signal.aborted) {
+        // Sign-out may have removed the user's files already.
+        await files.removePath(path);
+        throw new AppError('unauthorized');
+      }
       const uri = await files.getUri(path);
       if (uri === null) {
         throw createDownloadError(response);

@@ -4,10 +4,19 @@ import type { FileStorage } from '../../services';
 
 type SavedQueries = [queryKey: QueryKey, data: unknown][];
 
+/** React Query keeps the identity of data that a refetch did not change. */
+function hasSameData(left: SavedQueries, right: SavedQueries): boolean {
+  return (
+    left.length === right.length &&
+    left.every(([, data], index) => data === right[index]?.[1])
+  );
+}
+
 /** Keeps each resource's queries in a file. They never expire. */
 export class QueryPersister {
   private lastWrite: Promise<unknown> = Promise.resolve();
   private readonly queuedWrites = new Map<SyncedResource, Promise<void>>();
+  private readonly savedQueries = new Map<SyncedResource, SavedQueries>();
   private isStopped = false;
 
   constructor(
@@ -59,10 +68,14 @@ export class QueryPersister {
         `cannot save resource=${resource}: the persister is stopped`,
       );
     }
-    const queries: SavedQueries = this.queryClient
-      .getQueriesData({ queryKey: [resource] })
-      .filter(([, data]) => data !== undefined);
-    await this.files.writeText(this.getPath(resource), JSON.stringify(queries));
+    const queries = this.listQueries(resource);
+    if (!hasSameData(queries, this.savedQueries.get(resource) ?? [])) {
+      await this.files.writeText(
+        this.getPath(resource),
+        JSON.stringify(queries),
+      );
+      this.savedQueries.set(resource, queries);
+    }
   }
 
   private async restoreResource(resource: SyncedResource): Promise<void> {
@@ -71,6 +84,13 @@ export class QueryPersister {
     for (const [queryKey, data] of queries) {
       this.queryClient.setQueryData(queryKey, data);
     }
+    this.savedQueries.set(resource, this.listQueries(resource));
+  }
+
+  private listQueries(resource: SyncedResource): SavedQueries {
+    return this.queryClient
+      .getQueriesData({ queryKey: [resource] })
+      .filter(([, data]) => data !== undefined);
   }
 
   private getPath(resource: SyncedResource): string {

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 import {
+  LIST_RESOURCES,
   type ListResource,
   SYNCED_RESOURCES,
   type SyncedResource,
@@ -11,6 +12,16 @@ import type { QueryPersister } from './QueryPersister';
 
 /** Resources that only the server can derive from a write. */
 const SERVER_DERIVED_RESOURCES = ['history', 'estimates'] as const;
+
+/** The other lists that the server changes when it deletes a row. */
+const CASCADED_RESOURCES: Partial<
+  Record<ListResource, readonly ListResource[]>
+> = {
+  homes: LIST_RESOURCES,
+  projects: ['expenses', 'documents', 'ideas'],
+  documents: ['reports', 'findings'],
+  reports: ['findings'],
+};
 
 /** What the server last said. */
 export class RowCache {
@@ -24,10 +35,14 @@ export class RowCache {
     resources: readonly SyncedResource[] = SYNCED_RESOURCES,
   ): Promise<void> {
     await Promise.all(
-      resources.map(resource =>
-        this.queryClient.invalidateQueries({ queryKey: [resource] }),
-      ),
+      resources
+        .filter(resource => resource !== 'reports')
+        .map(resource => this.refetchResource(resource)),
     );
+    // Last, or a report that has just become ready would show no findings.
+    if (resources.includes('reports')) {
+      await this.refetchResource('reports');
+    }
   }
 
   storeRow<Resource extends ListResource>(
@@ -45,10 +60,27 @@ export class RowCache {
   ): Promise<void> {
     if (row) {
       await this.storeRow(resource, row);
-      void this.refetchResources(SERVER_DERIVED_RESOURCES);
     } else {
       await this.updateList(resource, rows => removeById(rows, rowId));
-      void this.refetchResources();
+      await this.refetchResources(CASCADED_RESOURCES[resource] ?? []);
+    }
+    void this.refetchResources(SERVER_DERIVED_RESOURCES);
+  }
+
+  private async refetchResource(resource: SyncedResource): Promise<void> {
+    const queryKey = [resource];
+    // React Query restarts a refetch but joins a first fetch, whose response
+    // may predate the change.
+    const firstFetchCount = this.queryClient.isFetching({
+      queryKey,
+      predicate: query => query.state.data === undefined,
+    });
+    await this.queryClient.invalidateQueries({ queryKey });
+    if (firstFetchCount > 0) {
+      await this.queryClient.invalidateQueries({
+        queryKey,
+        predicate: query => query.state.data !== undefined,
+      });
     }
   }
 

@@ -72,9 +72,8 @@ export class OutboxSender {
   /** Precedes a request whose result depends on the server having every edit. */
   async flushEdits(): Promise<void> {
     await this.sendPendingEdits();
-    const { failure } = this.store.getState();
-    if (failure) {
-      throw new AppError(failure.code);
+    if (findSendableEdit(this.outbox.edits)) {
+      throw new AppError(this.store.getState().failure?.code ?? 'unreachable');
     }
   }
 
@@ -87,8 +86,10 @@ export class OutboxSender {
         this.scheduleRetry(edit, error);
         break;
       }
+      this.store.setState({ failure: null });
       edit = findSendableEdit(this.outbox.edits);
     }
+    // The edit that failed last may have been discarded since.
     if (!edit) {
       this.store.setState({ failure: null });
     }

@@ -13,8 +13,10 @@ import {
   type Edit,
   getRejectedChanges,
   isRejected,
+  listBlockedEdits,
   listDependentEdits,
   listRowEdits,
+  removeBrokenReferences,
 } from './edit';
 import type { Outbox } from './Outbox';
 
@@ -61,17 +63,31 @@ export class RowWriter {
     fields: UpdateBodies[Resource],
   ): Promise<void> {
     const changes = pickChangedFields(fields, row);
-    if (Object.keys(changes).length === 0) {
-      return;
-    }
-    await this.outbox.addEdit({
+    const blockedEdits = listRowEdits(
+      listBlockedEdits(this.outbox.edits),
       resource,
-      action: 'update',
-      rowId: row.id,
-      rowName: getRowName(row),
-      url: `/${resource}/${row.id}`,
-      body: { ...changes, updatedAt: this.getEditTime(row) },
-    });
+      row.id,
+    );
+    if (Object.keys(changes).length > 0) {
+      await this.outbox.addEdit({
+        resource,
+        action: 'update',
+        rowId: row.id,
+        rowName: getRowName(row),
+        url: `/${resource}/${row.id}`,
+        body: { ...changes, updatedAt: this.getEditTime(row) },
+      });
+    }
+    // A blocked update would be sent after this one, and revert it.
+    for (const edit of blockedEdits.filter(
+      ({ action }) => action === 'update',
+    )) {
+      // `row` shows the values of a waiting update, but not of a rejected one.
+      await this.removeFields(
+        edit,
+        Object.keys(isRejected(edit) ? fields : changes),
+      );
+    }
   }
 
   /** Saves a form that showed the row's rejected edits, and supersedes them. */
@@ -85,10 +101,13 @@ export class RowWriter {
       ...getRejectedChanges(rejectedEdits),
       ...fields,
     });
-    for (const edit of rejectedEdits) {
-      await (edit.action === 'create'
-        ? this.resendEdit(edit, fields)
-        : this.outbox.removeEdit(edit.id));
+    const create = rejectedEdits.find(edit => edit.action === 'create');
+    if (create) {
+      const { url, body } =
+        create.rejectionCode === 'not_found'
+          ? removeBrokenReferences(create, row)
+          : create;
+      await this.resendEdit({ ...create, url, body: { ...body, ...fields } });
     }
   }
 
@@ -109,11 +128,8 @@ export class RowWriter {
     }
   }
 
-  async resendEdit(edit: Edit, changes: object = {}): Promise<void> {
-    await this.outbox.updateEdit(edit.id, {
-      body: { ...edit.body, ...changes },
-      rejectionCode: undefined,
-    });
+  async resendEdit({ id, url, body }: Edit): Promise<void> {
+    await this.outbox.updateEdit(id, { url, body, rejectionCode: undefined });
   }
 
   /** Also discards the edits that depend on `edit`. */
@@ -143,6 +159,20 @@ export class RowWriter {
     return new Date(
       Math.max(Date.now(), seenTimeMs + 1, ...queuedTimesMs),
     ).toISOString();
+  }
+
+  /** Removes `update` itself once it would change nothing. */
+  private async removeFields(update: Edit, fields: string[]): Promise<void> {
+    const entries = Object.entries(update.body).filter(
+      ([field]) => !fields.includes(field),
+    );
+    if (entries.every(([field]) => field === 'updatedAt')) {
+      await this.outbox.removeEdit(update.id);
+    } else {
+      await this.outbox.updateEdit(update.id, {
+        body: Object.fromEntries(entries),
+      });
+    }
   }
 
   private listRejectedEdits(resource: ListResource, row: Row): Edit[] {

@@ -30,6 +30,16 @@ function applyResourceEdits<Resource extends ListResource>(
   return [...rows.values()] as AccountRows[Resource];
 }
 
+/** Returns -1 unless `edits` delete a row and then create one with its id. */
+function findRecreationIndex(edits: readonly Edit[]): number {
+  const deletes = edits.filter(edit => edit.action === 'delete');
+  return edits.findIndex(
+    ({ action, rowId, sequence }) =>
+      action === 'create' &&
+      deletes.some(edit => edit.rowId === rowId && edit.sequence < sequence),
+  );
+}
+
 /**
  * Returns the rows as they will be once `edits` have been sent. A rejected
  * create stays visible, because it is the only copy of what the user typed.
@@ -38,6 +48,14 @@ export function applyEdits(
   serverRows: AccountRows,
   edits: readonly Edit[],
 ): AccountRows {
+  // A finding that is tracked again gets a project with the same id, which must
+  // not inherit the expenses and documents of the deleted one.
+  const index = findRecreationIndex(edits);
+  if (index !== -1) {
+    const rows = applyEdits(serverRows, edits.slice(0, index));
+    return applyEdits(rows, edits.slice(index));
+  }
+
   const visibleEdits = edits.filter(
     edit => !isRejected(edit) || edit.action === 'create',
   );

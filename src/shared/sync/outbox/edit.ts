@@ -43,33 +43,59 @@ export function isOnServer(
   );
 }
 
+function dependsOn(edit: Edit, create: Edit): boolean {
+  // The resource matters, because a project can have the id of its finding.
+  const isSameRow =
+    edit.resource === create.resource && edit.rowId === create.rowId;
+  return (
+    create.action === 'create' &&
+    create.sequence < edit.sequence &&
+    (isSameRow || Object.values(edit.body).includes(create.rowId))
+  );
+}
+
 /** Lists the later edits that cannot succeed without the row `edit` creates. */
 export function listDependentEdits(edits: readonly Edit[], edit: Edit): Edit[] {
-  if (edit.action !== 'create') {
-    return [];
-  }
-  const missingIds = new Set<unknown>([edit.rowId]);
   const dependentEdits: Edit[] = [];
-  for (const later of edits.filter(other => other.sequence > edit.sequence)) {
-    const references = [later.rowId, ...Object.values(later.body)];
-    if (references.some(reference => missingIds.has(reference))) {
-      dependentEdits.push(later);
-      if (later.action === 'create') {
-        missingIds.add(later.rowId);
-      }
+  for (const other of edits) {
+    if ([edit, ...dependentEdits].some(create => dependsOn(other, create))) {
+      dependentEdits.push(other);
     }
   }
   return dependentEdits;
 }
 
-/** Skips rejected edits, and the edits that wait for them. */
+/** Lists the rejected edits, and the edits that wait for them. */
+export function listBlockedEdits(edits: readonly Edit[]): Edit[] {
+  const blockedEdits = edits
+    .filter(isRejected)
+    .flatMap(edit => [edit, ...listDependentEdits(edits, edit)]);
+  return [...new Set(blockedEdits)];
+}
+
 export function findSendableEdit(edits: readonly Edit[]): Edit | undefined {
-  const blockedEdits = new Set(
-    edits
-      .filter(isRejected)
-      .flatMap(edit => [edit, ...listDependentEdits(edits, edit)]),
+  const blockedEdits = listBlockedEdits(edits);
+  return edits.find(edit => !blockedEdits.includes(edit));
+}
+
+/**
+ * Returns the request of a rejected `create` without its references to rows
+ * that have been deleted. `row` is the row as shown, where those are null.
+ */
+export function removeBrokenReferences(
+  create: Edit,
+  row: object,
+): Pick<Edit, 'url' | 'body'> {
+  const nullEntries = Object.entries(row).filter(
+    ([field, value]) => value === null && field in create.body,
   );
-  return edits.find(edit => !blockedEdits.has(edit));
+  const body = { ...create.body, ...Object.fromEntries(nullEntries) };
+  const url = `/${create.resource}`;
+  // Any other URL names a deleted row, which would have supplied `localFields`.
+  return {
+    url,
+    body: create.url === url ? body : { ...create.localFields, ...body },
+  };
 }
 
 /** Merges the fields that the rejected updates among `edits` tried to set. */
