@@ -25,7 +25,8 @@ export function formatMoneyRange(low: number, high: number): string {
 }
 
 const CURRENCY_AFFIXES = /^(?:US\s*\$|USD|\$)\s*|\s*(?:USD|dollars?|\$)$/gi;
-const DOLLARS_AND_CENTS = /^(?:\d*|[1-9]\d{0,2}(?:[,\s]\d{3})+)(?:\.\d{0,2})?$/;
+const DOLLARS_AND_CENTS =
+  /^(?:\d*|[1-9]\d{0,2}(?:(?:,\d{3})+|(?:\s\d{3})+))(?:\.\d{0,2})?$/;
 const THOUSANDS_SUFFIX = /\s*k$/i;
 
 /**
