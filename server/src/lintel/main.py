@@ -1,5 +1,6 @@
 """The API's entry point: `uvicorn lintel.main:app`."""
 
+import gc
 from collections.abc import AsyncIterator, Callable
 from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from importlib.metadata import version
@@ -80,6 +81,8 @@ def create_app(context_factory: ContextFactory) -> FastAPI:
 
 
 def open_configured_context() -> AbstractAsyncContextManager[Context]:
+    # A long list triggers full collections, each of which would traverse every imported module.
+    gc.freeze()
     settings = Settings()
     task_queue = CeleryTaskQueue(create_celery(settings.redis_url))
     return open_context(settings, task_queue=task_queue, ai_provider=create_ai_provider(settings))

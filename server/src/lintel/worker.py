@@ -2,7 +2,10 @@
 
 import asyncio
 
+from celery.signals import worker_init
+
 from lintel.ai.factory import create_ai_provider
+from lintel.ai.rule_based.analysis.pipeline import preload_analysis
 from lintel.core.context import open_context
 from lintel.core.mail import MailError
 from lintel.core.settings import Settings
@@ -17,6 +20,12 @@ settings = Settings()
 app = create_celery(settings.redis_url)
 task_queue = CeleryTaskQueue(app)
 ai_provider = create_ai_provider(settings)
+
+
+@worker_init.connect
+def preload_before_fork(**_: object) -> None:
+    """Each child inherits the classifier and the catalog, instead of loading them in a parse."""
+    preload_analysis()
 
 
 async def call_with_context(function: TaskFunction, arguments: dict[str, object]) -> None:

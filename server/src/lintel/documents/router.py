@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from http import HTTPStatus
 
 import aiofiles.os
@@ -27,10 +26,10 @@ from lintel.projects.dependencies import ProjectIdFilter
 router = APIRouter(prefix="/documents", tags=["documents"])
 
 
-@router.get("", response_model=list[DocumentRead])
+@router.get("")
 async def list_documents(
     user: CurrentUser, session: Session, home_id: HomeIdFilter, project_id: ProjectIdFilter
-) -> Sequence[Document]:
+) -> list[DocumentRead]:
     return await service.list_documents(
         session, user_id=user.id, home_id=home_id, project_id=project_id
     )

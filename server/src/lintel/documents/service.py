@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from dataclasses import asdict
 from urllib.parse import unquote
 from uuid import UUID
@@ -7,13 +6,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lintel.core.context import Context
 from lintel.core.events import Resource
+from lintel.core.lists import fetch_list
 from lintel.core.ownership import select_owned
 from lintel.core.schemas import MAX_SHORT_TEXT_LENGTH
 from lintel.core.storage import Storage
 from lintel.core.task_queue import TaskName
 from lintel.documents.files import StoredFile
 from lintel.documents.models import Document, DocumentType
-from lintel.documents.schemas import DocumentCreate, DocumentUpdate
+from lintel.documents.schemas import DocumentCreate, DocumentRead, DocumentUpdate
 from lintel.homes.links import get_optional_link_target
 from lintel.homes.models import Home
 from lintel.projects.history import record_event
@@ -23,9 +23,11 @@ from lintel.sync.write import Write
 
 async def list_documents(
     session: AsyncSession, *, user_id: UUID, home_id: UUID | None, project_id: UUID | None
-) -> Sequence[Document]:
+) -> list[DocumentRead]:
     query = select_owned(Document, user_id, home_id=home_id, project_id=project_id)
-    return (await session.scalars(query.order_by(Document.uploaded_at.desc(), Document.id))).all()
+    return await fetch_list(
+        session, query.order_by(Document.uploaded_at.desc(), Document.id), DocumentRead
+    )
 
 
 async def create_document(

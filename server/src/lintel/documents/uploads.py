@@ -10,18 +10,21 @@ from typing import Annotated
 from fastapi import Depends, Request
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
+from starlette.datastructures import FormData
+from starlette.exceptions import HTTPException
 
 from lintel.core.dependencies import AppContext
-from lintel.core.errors import ApiError
+from lintel.core.errors import ApiError, ErrorCode
 from lintel.documents.files import StoredFile, store_file
 from lintel.documents.models import DocumentType
 from lintel.documents.schemas import DocumentCreate
 from lintel.extraction.files import MEGABYTE
-from lintel.extraction.scans import MAX_SCAN_BYTES
+from lintel.extraction.scans import MAX_SCAN_BYTES, MAX_SCAN_PAGE_COUNT
 from lintel.sync.dependencies import RepeatedRequestError
 
 # The largest upload, with room for the multipart headers and the text fields.
 MAX_UPLOAD_BYTES = MAX_SCAN_BYTES + MEGABYTE
+MAX_FIELD_COUNT = 16
 
 
 def describe_upload_body() -> dict[str, object]:
@@ -33,12 +36,21 @@ def describe_upload_body() -> dict[str, object]:
 
 
 async def read_upload_form(request: Request) -> AsyncIterator[DocumentCreate]:
-    async with request.form() as form:
-        try:
-            body = DocumentCreate.model_validate({**form, "file": form.getlist("file")})
-        except ValidationError as error:
-            raise RequestValidationError(error.errors()) from error
-        yield body
+    try:
+        # A small part stays in memory, so the count of parts is bounded while they arrive.
+        async with request.form(max_files=MAX_SCAN_PAGE_COUNT, max_fields=MAX_FIELD_COUNT) as form:
+            yield _validate_form(form)
+    except HTTPException as error:
+        if error.detail.startswith("Too many files"):
+            raise ApiError(ErrorCode.SCAN_TOO_MANY_PAGES, error.detail) from error
+        raise
+
+
+def _validate_form(form: FormData) -> DocumentCreate:
+    try:
+        return DocumentCreate.model_validate({**form, "file": form.getlist("file")})
+    except ValidationError as error:
+        raise RequestValidationError(error.errors()) from error
 
 
 UploadForm = Annotated[DocumentCreate, Depends(read_upload_form, scope="function")]

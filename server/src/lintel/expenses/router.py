@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from http import HTTPStatus
 
 from fastapi import APIRouter
@@ -15,10 +14,10 @@ from lintel.projects.dependencies import ProjectIdFilter
 router = APIRouter(prefix="/expenses", tags=["expenses"])
 
 
-@router.get("", response_model=list[ExpenseRead])
+@router.get("")
 async def list_expenses(
     user: CurrentUser, session: Session, home_id: HomeIdFilter, project_id: ProjectIdFilter
-) -> Sequence[Expense]:
+) -> list[ExpenseRead]:
     return await service.list_expenses(
         session, user_id=user.id, home_id=home_id, project_id=project_id
     )

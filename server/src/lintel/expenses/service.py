@@ -1,14 +1,14 @@
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lintel.core.clock import get_current_time
 from lintel.core.events import Resource
+from lintel.core.lists import fetch_list
 from lintel.core.ownership import select_owned
 from lintel.documents.models import Document
 from lintel.expenses.models import Expense
-from lintel.expenses.schemas import ExpenseCreate, ExpenseUpdate
+from lintel.expenses.schemas import ExpenseCreate, ExpenseRead, ExpenseUpdate
 from lintel.homes.links import get_optional_link_target
 from lintel.projects.history import record_event
 from lintel.projects.models import HistoryEventKind, Project
@@ -17,12 +17,12 @@ from lintel.sync.write import Write
 
 async def list_expenses(
     session: AsyncSession, *, user_id: UUID, home_id: UUID | None, project_id: UUID | None
-) -> Sequence[Expense]:
+) -> list[ExpenseRead]:
     query = select_owned(Expense, user_id, project_id=project_id)
     if home_id:
         query = query.join(Project).where(Project.home_id == home_id)
     query = query.order_by(Expense.date.desc(), Expense.created_at.desc(), Expense.id)
-    return (await session.scalars(query)).all()
+    return await fetch_list(session, query, ExpenseRead)
 
 
 async def create_expense(write: Write, body: ExpenseCreate) -> Expense:

@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from http import HTTPStatus
 
 from fastapi import APIRouter
@@ -13,8 +12,8 @@ from lintel.homes.schemas import HomeCreate, HomeRead, HomeUpdate
 router = APIRouter(prefix="/homes", tags=["homes"])
 
 
-@router.get("", response_model=list[HomeRead])
-async def list_homes(user: CurrentUser, session: Session) -> Sequence[Home]:
+@router.get("")
+async def list_homes(user: CurrentUser, session: Session) -> list[HomeRead]:
     return await service.list_homes(session, user_id=user.id)
 
 

@@ -1,21 +1,21 @@
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lintel.core.events import Resource
+from lintel.core.lists import fetch_list
 from lintel.core.ownership import select_owned
 from lintel.core.storage import Storage
 from lintel.documents.models import Document
 from lintel.homes.models import Home
-from lintel.homes.schemas import HomeCreate, HomeUpdate
+from lintel.homes.schemas import HomeCreate, HomeRead, HomeUpdate
 from lintel.sync.write import Write
 
 
-async def list_homes(session: AsyncSession, *, user_id: UUID) -> Sequence[Home]:
+async def list_homes(session: AsyncSession, *, user_id: UUID) -> list[HomeRead]:
     query = select_owned(Home, user_id).order_by(Home.created_at, Home.id)
-    return (await session.scalars(query)).all()
+    return await fetch_list(session, query, HomeRead)
 
 
 async def create_home(write: Write, body: HomeCreate) -> Home:

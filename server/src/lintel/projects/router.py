@@ -14,10 +14,10 @@ from lintel.projects.schemas import HistoryEventRead, ProjectCreate, ProjectRead
 router = APIRouter(prefix="/projects", tags=["projects"])
 
 
-@router.get("", response_model=list[ProjectRead])
+@router.get("")
 async def list_projects(
     user: CurrentUser, session: Session, home_id: HomeIdFilter
-) -> Sequence[Project]:
+) -> list[ProjectRead]:
     return await service.list_projects(session, user_id=user.id, home_id=home_id)
 
 

@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
@@ -7,19 +6,22 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from lintel.core.clock import get_current_time
 from lintel.core.cost_range import validate_cost_range
 from lintel.core.events import Resource
+from lintel.core.lists import fetch_list
 from lintel.core.ownership import select_owned
 from lintel.homes.models import Home
 from lintel.projects import history
 from lintel.projects.models import HistoryEventKind, Project, ProjectStatus
-from lintel.projects.schemas import ProjectCreate, ProjectUpdate
+from lintel.projects.schemas import ProjectCreate, ProjectRead, ProjectUpdate
 from lintel.sync.write import Write
 
 
 async def list_projects(
     session: AsyncSession, *, user_id: UUID, home_id: UUID | None
-) -> Sequence[Project]:
+) -> list[ProjectRead]:
     query = select_owned(Project, user_id, home_id=home_id)
-    return (await session.scalars(query.order_by(Project.updated_at.desc(), Project.id))).all()
+    return await fetch_list(
+        session, query.order_by(Project.updated_at.desc(), Project.id), ProjectRead
+    )
 
 
 async def create_project(write: Write, body: ProjectCreate, *, summary: str = "Created") -> Project:

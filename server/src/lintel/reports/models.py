@@ -15,6 +15,7 @@ from sqlalchemy import (
     select,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
 from lintel.ai.schemas import AnalysisProvider, Priority, Trade
@@ -78,7 +79,7 @@ class Finding(HomeEntity):
     position: Mapped[int | None]
     search_vector: Mapped[str] = map_search_vector("title", "trade", "location", "evidence_quote")
 
-    @property
+    @hybrid_property
     def has_evidence_image(self) -> bool:
         return self.evidence_quote != ""
 

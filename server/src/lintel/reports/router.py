@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from http import HTTPStatus
 
 from fastapi import APIRouter, Depends
@@ -15,10 +14,10 @@ from lintel.reports.schemas import ReportCreate, ReportRead, RestatedFindingRead
 router = APIRouter(prefix="/reports", tags=["reports"])
 
 
-@router.get("", response_model=list[ReportRead])
+@router.get("")
 async def list_reports(
     user: CurrentUser, session: Session, home_id: HomeIdFilter
-) -> Sequence[Report]:
+) -> list[ReportRead]:
     return await service.list_reports(session, user_id=user.id, home_id=home_id)
 
 

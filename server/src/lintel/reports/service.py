@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -7,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from lintel.core.context import Context
 from lintel.core.errors import ApiError, ErrorCode
 from lintel.core.events import Resource
+from lintel.core.lists import fetch_list
 from lintel.core.ownership import select_owned
 from lintel.core.task_queue import TaskQueue
 from lintel.documents.models import Document
@@ -15,18 +15,18 @@ from lintel.extraction.files import PDF_MIME_TYPE
 from lintel.homes.links import get_link_target
 from lintel.homes.models import Home
 from lintel.reports.models import Report, ReportState
-from lintel.reports.schemas import ReportCreate
+from lintel.reports.schemas import ReportCreate, ReportRead
 from lintel.reports.states import publish_progress, queue_report
 from lintel.sync.write import Write
 
 
 async def list_reports(
     session: AsyncSession, *, user_id: UUID, home_id: UUID | None
-) -> Sequence[Report]:
+) -> list[ReportRead]:
     query = select_owned(Report, user_id, home_id=home_id).order_by(
         Report.inspection_date.desc(), Report.created_at.desc()
     )
-    return (await session.scalars(query)).all()
+    return await fetch_list(session, query, ReportRead)
 
 
 async def create_report(write: Write, body: ReportCreate, *, context: Context) -> Report:

@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from http import HTTPStatus
 
 from fastapi import APIRouter
@@ -26,14 +25,14 @@ from lintel.reports.models import Finding
 router = APIRouter(prefix="/findings", tags=["findings"])
 
 
-@router.get("", response_model=list[FindingRead])
+@router.get("")
 async def list_findings(
     user: CurrentUser,
     session: Session,
     home_id: HomeIdFilter,
     report_id: ReportIdFilter,
     project_id: ProjectIdFilter,
-) -> Sequence[Finding]:
+) -> list[FindingRead]:
     """List findings in priority order."""
     return await service.list_findings(
         session, user_id=user.id, home_id=home_id, report_id=report_id, project_id=project_id

@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import case, select
@@ -8,6 +7,7 @@ from lintel.ai.schemas import Priority
 from lintel.core.cost_range import validate_cost_range
 from lintel.core.errors import ApiError, ErrorCode
 from lintel.core.events import Resource
+from lintel.core.lists import fetch_list
 from lintel.core.ownership import select_owned
 from lintel.documents.models import Document
 from lintel.extraction.models import EvidenceRegion
@@ -16,7 +16,12 @@ from lintel.homes.models import Home
 from lintel.projects.models import Project, ProjectStatus
 from lintel.projects.schemas import ProjectCreate
 from lintel.projects.service import create_project
-from lintel.reports.findings.schemas import FindingCreate, FindingProjectCreate, FindingUpdate
+from lintel.reports.findings.schemas import (
+    FindingCreate,
+    FindingProjectCreate,
+    FindingRead,
+    FindingUpdate,
+)
 from lintel.reports.models import Finding, Report
 from lintel.sync.write import Write
 
@@ -34,11 +39,11 @@ async def list_findings(
     home_id: UUID | None,
     report_id: UUID | None,
     project_id: UUID | None,
-) -> Sequence[Finding]:
+) -> list[FindingRead]:
     query = select_owned(
         Finding, user_id, home_id=home_id, report_id=report_id, project_id=project_id
     )
-    return (await session.scalars(query.order_by(*FINDING_ORDER))).all()
+    return await fetch_list(session, query.order_by(*FINDING_ORDER), FindingRead)
 
 
 async def create_finding(write: Write, body: FindingCreate) -> Finding:
