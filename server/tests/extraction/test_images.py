@@ -29,11 +29,21 @@ def test_large_photo_is_downscaled(write_file, size, expected_size):
     assert decode_image(render_preview(path, size)).size == expected_size
 
 
+def test_very_narrow_image_keeps_a_width(render_thumbnail):
+    assert render_thumbnail(encode_image(Image.new("RGB", (1, 5000)), "PNG")).size == (1, 400)
+
+
 def test_transparent_pixels_become_white(render_thumbnail):
     preview = render_thumbnail(encode_image(Image.new("RGBA", (8, 8), (0, 0, 0, 0)), "PNG"))
 
     assert preview.getpixel((0, 0)) == (255, 255, 255)
 
 
-def test_pdf_preview_shows_its_first_page(render_thumbnail):
-    assert render_thumbnail(PdfBuilder().add_text("Roof").build_pdf()).size == (310, 400)
+def test_16_bit_gray_keeps_its_brightness(render_thumbnail):
+    preview = render_thumbnail(encode_image(Image.new("I;16", (2000, 2000), 32768), "PNG"))
+
+    assert preview.getpixel((0, 0)) == (128, 128, 128)
+
+
+def test_pdf_thumbnail_is_square(render_thumbnail):
+    assert render_thumbnail(PdfBuilder().add_text("Roof").build_pdf()).size == (310, 310)

@@ -66,6 +66,21 @@ def test_quote_crosses_a_page_break_without_the_running_header():
     assert [crop.page_number for crop in evidence.region.crops] == [1, 2]
 
 
+def test_quote_has_line_breaks_only_between_paragraphs():
+    page = create_page(
+        create_line("Outlet without protection", top=200, is_bold=True),
+        create_line("Location: Garage", top=212),
+        create_line("The outlet beside the utility sink is not on a", top=224),
+        create_line("GFCI circuit.", top=236),
+    )
+
+    assert locate_quote(page.text, pages=[page]).quote.splitlines() == [
+        "Outlet without protection",
+        "Location: Garage",
+        "The outlet beside the utility sink is not on a GFCI circuit.",
+    ]
+
+
 def test_highlight_covers_only_the_quoted_words():
     [crop] = locate_quote("Have it fastened.").region.crops
 

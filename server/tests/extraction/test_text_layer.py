@@ -66,6 +66,13 @@ def test_hyphen_at_a_line_end_is_kept(extract_page):
     assert extract_page(builder).text == "The trim is deterio-\nrated."
 
 
+@pytest.mark.parametrize(
+    ("text", "expected_text"), [("C r a c k e d", "Cracked"), ("o o x o o", "o o x o o")]
+)
+def test_letter_spaced_word_is_joined_but_check_boxes_are_not(extract_page, text, expected_text):
+    assert extract_page(PdfBuilder().add_text(text)).text == expected_text
+
+
 def test_text_outside_the_page_is_dropped(extract_page):
     builder = PdfBuilder().add_text("Visible").add_text("Hidden", baseline=900)
 

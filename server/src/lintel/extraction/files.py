@@ -68,7 +68,7 @@ def _check_pdf(path: Path) -> int:
             check_limit(
                 "PDF page count", page_count, MAX_PDF_PAGE_COUNT, RejectionReason.PDF_TOO_MANY_PAGES
             )
-            # A truncated linearized PDF still opens, but lacks its later pages.
+            # A PDF opens even if some of its page objects are missing.
             for index in range(page_count):
                 document.get_page_size(index)
     except PdfiumError as error:

@@ -39,6 +39,9 @@ def render_preview(path: Path, size: PreviewSize) -> bytes:
     if filetype.is_image(path):
         return encode_jpeg(load_upright_image(path, max_long_side=long_side))
     image, _ = render_page(path, 1, long_side=long_side)
+    if size is PreviewSize.THUMBNAIL:
+        # Thumbnails are shown as squares, and the top of a page is what identifies it.
+        image = image.crop((0, 0, min(image.size), min(image.size)))
     return encode_jpeg(image)
 
 
@@ -53,8 +56,9 @@ def load_upright_image(path: Path, *, max_long_side: int) -> Image.Image:
                 RejectionReason.IMAGE_TOO_MANY_PIXELS,
             )
             with _DECODE_SEMAPHORE:
-                image.thumbnail((max_long_side, max_long_side), reducing_gap=1)
-                return _convert_to_rgb(ImageOps.exif_transpose(image))
+                return _convert_to_rgb(
+                    ImageOps.exif_transpose(_downscale_image(image, max_long_side))
+                )
     except (OSError, SyntaxError, ValueError, EOFError, RuntimeError) as error:
         detail = f"Image decoding failed with {type(error).__name__}"
         raise FileRejectedError(RejectionReason.FILE_DAMAGED, detail) from error
@@ -80,7 +84,18 @@ def encode_jpeg(image: Image.Image) -> bytes:
     return buffer.getvalue()
 
 
+def _downscale_image(image: Image.Image, max_long_side: int) -> Image.Image:
+    # `Image.thumbnail` can give a very narrow image a width of 0.
+    ratio = min(1, max_long_side / max(image.size))
+    size = max(1, round(ratio * image.width)), max(1, round(ratio * image.height))
+    image.draft(None, size)
+    return image.resize(size, reducing_gap=2)
+
+
 def _convert_to_rgb(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        # Pillow's conversion clips 16-bit levels rather than scaling them.
+        image = image.point(lambda level: level / 256)
     if not image.has_transparency_data:
         return image.convert("RGB")
     background = Image.new("RGBA", image.size, "white")

@@ -8,7 +8,8 @@ from itertools import accumulate
 
 from rapidfuzz import fuzz
 
-from lintel.extraction.evidence.region import QuotedLine, RegionBuilder
+from lintel.extraction.evidence.paragraphs import QuotedLine, join_quoted_lines
+from lintel.extraction.evidence.region import RegionBuilder
 from lintel.extraction.models import EvidenceRegion, Page
 from lintel.extraction.running_headers import drop_running_headers
 
@@ -51,7 +52,7 @@ class QuoteLocator:
         line_indexes = range(self._get_line_index(span[0]), self._get_line_index(span[1] - 1) + 1)
         quoted_lines = [self._slice_line(index, span) for index in line_indexes]
         return Evidence(
-            quote=" ".join(line.text for line in quoted_lines),
+            quote=join_quoted_lines(quoted_lines),
             page_number=quoted_lines[0].page_number,
             region=self._region_builder.build_region(quoted_lines),
         )

@@ -71,7 +71,7 @@ def create_paragraph(text: str, style: ParagraphStyle = BODY) -> Paragraph:
     """Return a paragraph that prints `text` literally. ReportLab would read it as markup."""
     # ReportLab does not position combining accents, so they are composed with their letters.
     composed_text = unicodedata.normalize("NFC", PRIVATE_USE_CHARACTER.sub("", text))
-    return Paragraph(escape(composed_text), style)
+    return Paragraph(escape(composed_text, {"\n": "<br/>"}), style)
 
 
 def create_priority_label(priority: Priority) -> Paragraph:

@@ -5,14 +5,13 @@ Distances named `_EM` are multiples of the font size, and the others are in poin
 
 from dataclasses import dataclass
 
+from lintel.extraction.evidence.paragraphs import MAX_LEADING_EM, is_wrapped
 from lintel.extraction.models import Box, Page, TextLine
 
 MAX_HEADING_COUNT = 3
 MAX_HEADING_GAP_EM = 1.6
 MIN_HEADING_SIZE_RATIO = 1.1
 MAX_SHORT_LINE_WORD_COUNT = 9
-MAX_LEADING_EM = 0.4
-MAX_RAGGED_EDGE_EM = 7
 MAX_PARAGRAPH_END_LINE_COUNT = 5
 MAX_CAPTION_GAP_EM = 1.2
 CAPTION_OVERHANG = 12
@@ -45,7 +44,7 @@ def find_paragraph_end(page: Page, last_line: TextLine) -> list[Box]:
     """Return the boxes of the lines that follow `last_line` in its paragraph."""
     lines = [last_line]
     for line in page.lines[page.lines.index(last_line) + 1 :][:MAX_PARAGRAPH_END_LINE_COUNT]:
-        if not _is_wrapped(lines[-1], line) or _is_emphasized(line, last_line):
+        if line.box.top < last_line.box.top or not is_wrapped(lines[-1], line, line.box.right):
             break
         lines.append(line)
     return [line.box for line in lines[1:]]
@@ -113,13 +112,6 @@ def _is_heading(page: Page, line: TextLine, below: TextLine, body_line: TextLine
     is_label = _is_short(line) and not line.text.endswith(".") and not line.text[0].islower()
     # A label above a heading is the end of the previous item.
     return _is_emphasized(line, body_line) or (is_label and not _is_emphasized(below, body_line))
-
-
-def _is_wrapped(above: TextLine, below: TextLine) -> bool:
-    return (
-        abs(below.box.top - above.box.bottom) <= MAX_LEADING_EM * below.font_size
-        and below.box.right - above.box.right <= MAX_RAGGED_EDGE_EM * below.font_size
-    )
 
 
 def _is_note(line: TextLine) -> bool:

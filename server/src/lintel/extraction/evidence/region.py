@@ -2,7 +2,7 @@
 
 from collections import Counter
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import replace
 from itertools import groupby
 
 from lintel.extraction.evidence.context import (
@@ -12,22 +12,13 @@ from lintel.extraction.evidence.context import (
     find_paragraph_end,
     find_photos,
 )
+from lintel.extraction.evidence.paragraphs import QuotedLine
 from lintel.extraction.evidence.photo_references import PhotoIndex
-from lintel.extraction.models import Box, EvidenceRegion, Page, PageCrop, TextLine, get_bounding_box
+from lintel.extraction.models import Box, EvidenceRegion, Page, PageCrop, get_bounding_box
 
 CROP_MARGIN = 2
 MIN_PHOTO_SIDE = 45
 PAGE_MARGIN_RATIO = 0.16
-
-
-@dataclass(frozen=True, slots=True)
-class QuotedLine:
-    """The part of `line` that a quote covers."""
-
-    page_number: int
-    line: TextLine
-    text: str
-    highlight: Box
 
 
 class RegionBuilder:

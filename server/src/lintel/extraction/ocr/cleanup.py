@@ -28,6 +28,8 @@ MIN_PHOTO_SIDE = 150
 MIN_PHOTO_FILL_RATIO = 0.35
 RIM_WIDTH = 8
 MAX_PHOTO_RIM_LEVEL = 215
+MAX_DARK_INK_LEVEL = 140
+MIN_PAPER_RATIO = 0.75
 TINT_LEVEL_RANGE = 11
 MIN_TINT_RATIO = 0.35
 
@@ -40,7 +42,9 @@ def clean_page(image: Image.Image) -> tuple[Image.Image, list[Box]]:
     for box, mask in _find_dark_regions(photo_levels):
         left, top, right, bottom = box.round_edges()
         region = np.s_[top:bottom, left:right]
-        if _has_sharp_edge(photo_levels[region], mask):
+        if _has_sharp_edge(photo_levels[region], mask) and not _is_ink_on_paper(
+            text_levels[region]
+        ):
             photo_boxes.append(box)
             # A region of one tint may be a box with text in it.
             if not _has_dominant_tint(photo_levels[region][mask]):
@@ -71,6 +75,13 @@ def _has_sharp_edge(levels: Levels, mask: Mask) -> bool:
     """Return whether a region is dark right up to its edge. A shadow fades out instead."""
     rim = mask & ~ndimage.minimum_filter(mask, 2 * RIM_WIDTH, mode="constant")
     return bool(levels[rim].mean() <= MAX_PHOTO_RIM_LEVEL)
+
+
+def _is_ink_on_paper(levels: Levels) -> bool:
+    """Return whether a region has few midtones, as does a creased receipt on a whiter table."""
+    bins = (0, MAX_DARK_INK_LEVEL, MIN_PAPER_LEVEL, 255)
+    ink_count, midtone_count, paper_count = np.histogram(levels, bins)[0]
+    return bool(paper_count > MIN_PAPER_RATIO * levels.size and ink_count > midtone_count / 2)
 
 
 def _has_dominant_tint(levels: Levels) -> bool:
