@@ -56,6 +56,14 @@ def test_cover_title_does_not_head_later_pages():
     assert blocks[1].heading_texts == ["Fence"]
 
 
+def test_row_of_ratings_is_not_a_heading():
+    legend = [build_line("MINOR DEFECT", top=150), build_line("SAFETY HAZARD", top=150, left=300)]
+
+    blocks = segment_pages([build_page([*legend, build_line("1. The gate drags.", top=200)])])
+
+    assert blocks[-1].heading_texts == []
+
+
 def test_paragraphs_under_component_heading_are_separate_blocks():
     blocks = build_blocks("## Fence\nThe gate is broken.\n\nTwo posts are rotten.")
 

@@ -11,7 +11,7 @@ from sklearn.linear_model import Ridge
 
 from lintel.ai.rule_based.analysis.headings import get_style
 from lintel.ai.rule_based.analysis.paragraphs import ends_sentence
-from lintel.ai.rule_based.analysis.ratings import is_rating, split_label
+from lintel.ai.rule_based.analysis.ratings import is_rating
 from lintel.ai.rule_based.analysis.segmentation import Block
 from lintel.ai.rule_based.analysis.sentences import BOILERPLATE_KINDS, SentenceKind
 from lintel.ai.rule_based.analysis.vocabulary import (
@@ -35,6 +35,8 @@ OPENING_LENGTH = 50
 MIN_PROSE_LENGTH = 25
 MAX_CONTEXT_DEPTH = 3
 MIN_REMARK_WORD_COUNT = 3
+MIN_STRUCTURED_PARAGRAPH_COUNT = 3
+CLAUSE_ENDINGS = (";", "; and", "; or")
 # The last two are how the Wingdings empty box is extracted.
 EMPTY_BOXES = ("\N{BALLOT BOX}", "\xa8", "\uf0a8")
 
@@ -60,12 +62,15 @@ def select_findings(blocks: Sequence[Block]) -> list[Block]:
     return [
         block
         for block, wording, layout in zip(blocks, wording_scores, layout_scores, strict=True)
-        if (1 - LAYOUT_WEIGHT) * wording + LAYOUT_WEIGHT * layout >= MIN_SCORE
+        if wording > 0 and (1 - LAYOUT_WEIGHT) * wording + LAYOUT_WEIGHT * layout >= MIN_SCORE
     ]
 
 
 def _score_wording(block: Block, *, is_repeated: bool) -> float:
-    """Return a score of at most 1, from the block's sentences, title, rating and headings."""
+    """Return a score of at most 1, from the block's sentences, title, rating and headings.
+
+    It is negative if the block opens by saying that all is well or that nothing could be seen.
+    """
     score = _score_sentences(block)
     if _is_form_text(block):
         score *= FORM_TEXT_FACTOR
@@ -80,10 +85,11 @@ def _score_wording(block: Block, *, is_repeated: bool) -> float:
 
 
 def _is_form_text(block: Block) -> bool:
-    """Return whether the block is a form's label, value or option, and not a remark."""
-    if block.first_paragraph.marker in EMPTY_BOXES:
+    """Return whether the block is a form's label, option or legal clause, and not a remark."""
+    if block.first_paragraph.marker in EMPTY_BOXES or block.text.endswith(CLAUSE_ENDINGS):
         return True
-    if block.title or any(ends_sentence(sentence.text) for sentence in block.sentences):
+    has_structure = block.title or len(block.paragraphs) >= MIN_STRUCTURED_PARAGRAPH_COUNT
+    if has_structure or any(ends_sentence(sentence.text) for sentence in block.sentences):
         return False
     return (
         len(split_words(block.text)) < MIN_REMARK_WORD_COUNT
@@ -116,9 +122,8 @@ def _score_sentences(block: Block) -> float:
 
 def _get_context(block: Block) -> _Context:
     """Return what the nearest informative label or heading says of the block."""
-    label, _ = split_label(block.sentences[0].text)
     headings = max(block.nearby_headings, block.headings[-MAX_CONTEXT_DEPTH:], key=len)
-    texts = [*block.checked_ratings, label, *(item.text for item in reversed(headings))]
+    texts = [*block.checked_ratings, block.label, *(item.text for item in reversed(headings))]
     contexts = (_classify_heading(text) for text in texts)
     return next((item for item in contexts if item is not _Context.NEUTRAL), _Context.NEUTRAL)
 
@@ -170,7 +175,7 @@ def _extract_layout_features(block: Block, *, is_repeated: bool) -> list[str]:
         f"heading_styles={[(get_style(item), item.marker_shape) for item in headings]} {style}",
         *(f"heading={heading.text.lower()} {style}" for heading in headings),
         *(f"checked={rating}" for rating in block.checked_ratings),
-        f"label={split_label(block.sentences[0].text)[0]}",
+        f"label={block.label}",
         f"titled={block.title is not None} {context}",
         f"page={block.page_number} {is_prose}",
         f"repeated={is_repeated} {is_prose}",

@@ -4,10 +4,10 @@ import statistics
 from collections import Counter, defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
-from itertools import groupby
+from itertools import groupby, permutations
 
 from lintel.ai.rule_based.analysis.paragraphs import Paragraph, ends_sentence
-from lintel.ai.rule_based.analysis.ratings import is_rating
+from lintel.ai.rule_based.analysis.ratings import is_rating, mentions_rating
 from lintel.ai.rule_based.analysis.vocabulary import VOCABULARY, compile_phrases, has_word_class
 from lintel.extraction.models import Page
 
@@ -17,6 +17,7 @@ MAX_PARTICLE_LENGTH = 4
 MIN_HEADING_SIZE_RATIO = 1.15
 MAX_ITEM_HEADING_COUNT = 4
 MIN_OUTLINE_STYLE_COUNT = 5
+MAX_CATEGORY_PAGE_DISTANCE = 4
 MIN_TITLE_STYLE_RATIO = 0.25
 MIN_MIXED_STYLE_RATIO = 0.05
 # Keeps one or two headings from deciding for their whole style.
@@ -64,14 +65,25 @@ def get_style(paragraph: Paragraph) -> Style:
 def _find_headings(paragraphs: Sequence[Paragraph]) -> set[Paragraph]:
     prose_sizes = [item.lines[-1].font_size for item in paragraphs if ends_sentence(item.text)]
     body_size = statistics.median(prose_sizes or [float("inf")])
-    headings: set[Paragraph] = set()
+    headings: list[Paragraph] = []
     prose = None
     for paragraph in paragraphs:
         if ends_sentence(paragraph.text):
             prose = paragraph
         elif _is_heading(paragraph, body_size) and not (prose and paragraph.is_beside(prose)):
-            headings.add(paragraph)
-    return headings
+            headings.append(paragraph)
+    return set(headings) - _find_legend_entries(headings)
+
+
+def _find_legend_entries(headings: list[Paragraph]) -> set[Paragraph]:
+    """Return the ratings that stand side by side as a key, and so rate nothing below them."""
+    ratings = [item for item in headings if mentions_rating(item.text) and not item.is_numbered]
+    return {
+        first
+        for _, group in groupby(ratings, lambda item: item.page.number)
+        for first, second in permutations(group, 2)
+        if first.is_beside(second)
+    }
 
 
 def _is_heading(paragraph: Paragraph, body_size: float) -> bool:
@@ -107,6 +119,9 @@ def _get_outer_headings(earlier: list[Paragraph], item: list[Paragraph]) -> list
     outer_headings: list[Paragraph] = []
     top_style = max(map(get_style, item))
     for heading in reversed(earlier):
+        # A summary is a part of its own, whatever the size of the title before it.
+        if "summary" in [*outer_headings, *item][0].text.lower():
+            break
         if get_style(heading) > top_style:
             outer_headings.insert(0, heading)
             top_style = get_style(heading)
@@ -115,11 +130,10 @@ def _get_outer_headings(earlier: list[Paragraph], item: list[Paragraph]) -> list
 
 def _is_in_force(heading: Paragraph, page: Page, style_counts: Counter[Style]) -> bool:
     """A heading in a rare style, such as the cover's, has no successor to end it, so it expires."""
-    return (
-        page.number <= heading.page.number + 1
-        or style_counts[get_style(heading)] >= MIN_OUTLINE_STYLE_COUNT
-        or is_rating(heading.text)
-    )
+    if style_counts[get_style(heading)] >= MIN_OUTLINE_STYLE_COUNT:
+        return True
+    max_distance = MAX_CATEGORY_PAGE_DISTANCE if is_rating(heading.text) else 1
+    return page.number - heading.page.number <= max_distance
 
 
 def _find_titles(headings: set[Paragraph]) -> set[Paragraph]:

@@ -106,7 +106,7 @@ def _match_leading_blocks(
 def _find_summary_size(blocks: list[Block], is_match: NDArray[np.bool_]) -> int:
     """Return how many leading blocks are best explained as repeats of a longer body."""
     pages = [block.page_number for block in blocks]
-    indexes = np.arange(len(blocks), dtype=np.int16)
+    indexes = np.arange(len(blocks))
     last_originals = np.where(is_match, indexes, 0).max(axis=1, initial=0)
     first_repeats = np.where(is_match.T, indexes, len(blocks)).min(axis=1, initial=len(blocks))
     scores = {0: 0.0}

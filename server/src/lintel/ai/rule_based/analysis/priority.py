@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from lintel.ai.rule_based.analysis.fields import get_remark_text, read_fields
-from lintel.ai.rule_based.analysis.ratings import parse_rating, split_label
+from lintel.ai.rule_based.analysis.ratings import parse_rating
 from lintel.ai.rule_based.analysis.segmentation import Block
 from lintel.ai.rule_based.analysis.vocabulary import VOCABULARY, compile_phrases
 from lintel.ai.schemas import HIGH_PRIORITIES, Priority
@@ -41,6 +41,5 @@ def _list_labels(group: Sequence[Block]) -> list[str]:
     for block in group:
         labels += [heading.text for heading in block.nearby_headings]
         labels += [sentence.text for sentence in block.sentences]
-        labels += [*block.checked_ratings, *read_fields(block).values()]
-        labels.append(split_label(block.sentences[0].text)[0])
+        labels += [block.label, *block.checked_ratings, *read_fields(block).values()]
     return labels

@@ -12,6 +12,7 @@ _RATINGS = {
     Priority(name): compile_phrases(phrases) for name, phrases in VOCABULARY["ratings"].items()
 }
 _ANY_RATING = compile_phrases(chain(VOCABULARY["neutral_ratings"], *VOCABULARY["ratings"].values()))
+_FINDING_HEADING = compile_phrases(VOCABULARY["finding_headings"])
 _FILLER_WORDS = set(VOCABULARY["rating_fillers"])
 _RUN_IN_LABEL = re.compile(rf"(.{{3,{MAX_LABEL_LENGTH}}}?)(?::|\]| [-\u2013\u2014]) +(.+)")
 
@@ -24,6 +25,10 @@ def is_rating(text: str) -> bool:
     return rating_count > 0 and all(
         word.isdigit() or word in _FILLER_WORDS for word in split_words(remainder)
     )
+
+
+def mentions_rating(text: str) -> bool:
+    return bool(_ANY_RATING.search(text) or _FINDING_HEADING.search(text))
 
 
 def parse_rating(text: str) -> Priority | None:

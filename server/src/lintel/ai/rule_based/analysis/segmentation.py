@@ -36,6 +36,11 @@ class Block:
     def text(self) -> str:
         return " ".join(paragraph.text for paragraph in self.paragraphs)
 
+    @cached_property
+    def label(self) -> str:
+        """The run-in label, such as "Repair" in "Repair: The gate sags.", or an empty string."""
+        return split_label(self.sentences[0].text)[0]
+
     @property
     def first_paragraph(self) -> Paragraph:
         return self.paragraphs[0]
@@ -111,6 +116,8 @@ def _continues_block(previous: Block, block: Block) -> bool:
         return previous.has_defect_sentence or ends_sentence(opening.text)
     if paragraph.marker:
         return paragraph.marker_shape != opening.marker_shape and _is_subitem(previous, block)
+    if block.label and block.label == previous.label:
+        return False
     return _elaborates_block(previous, block) or paragraph.text[0].islower() or _is_follow_up(block)
 
 
@@ -127,19 +134,19 @@ def _elaborates_block(previous: Block, block: Block) -> bool:
     opening, first_sentence = previous.first_paragraph, previous.sentences[0]
     if previous.title or (FIELD_LABEL.match(opening.text) and not previous.has_defect_sentence):
         return True
+    is_new_defect = block.sentences[0].defect_probability >= MIN_NEW_DEFECT_PROBABILITY
     if ends_sentence(first_sentence.text):
-        is_new_defect = block.sentences[0].defect_probability >= MIN_NEW_DEFECT_PROBABILITY
         return opening.is_numbered and not is_new_defect
-    # A line such as "Condition: Leaking" serves as a title.
-    is_title_line = len(opening.lines) == 1 and bool(split_label(opening.text)[0])
-    return is_title_line and previous.has_defect_sentence and not split_label(block.text)[0]
+    # A line such as "Condition: Leaking" is a title, and the next paragraph may restate it.
+    is_title_line = bool(previous.label) and (previous.has_defect_sentence or opening.is_numbered)
+    is_first_text = len(previous.paragraphs) == len(opening.lines) == 1
+    return is_title_line and not block.label and (is_first_text or not is_new_defect)
 
 
 def _is_follow_up(block: Block) -> bool:
     sentence = block.sentences[0]
     return (
-        not block.first_paragraph.marker
-        and sentence.kind in FOLLOW_UP_KINDS
+        sentence.kind in FOLLOW_UP_KINDS
         and sentence.defect_probability < MAX_FOLLOW_UP_DEFECT_PROBABILITY
     )
 
