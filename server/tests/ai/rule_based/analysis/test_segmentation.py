@@ -64,6 +64,12 @@ def test_row_of_ratings_is_not_a_heading():
     assert blocks[-1].heading_texts == []
 
 
+def test_defects_listed_in_capitals_are_not_headings():
+    blocks = build_blocks("THE POST IS ROTTEN\n\nGATE HINGE BROKEN\n\n# Roof\nIt is slate.")
+
+    assert list_texts(blocks) == ["THE POST IS ROTTEN", "GATE HINGE BROKEN", "It is slate."]
+
+
 def test_paragraphs_under_component_heading_are_separate_blocks():
     blocks = build_blocks("## Fence\nThe gate is broken.\n\nTwo posts are rotten.")
 

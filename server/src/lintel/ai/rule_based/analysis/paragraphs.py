@@ -20,7 +20,7 @@ WRAP_TOLERANCE_CHARACTERS = 3
 
 # Symbol fonts and OCR give some bullets as letters.
 _BULLET = r"[^\w\s(\[\"'$#&\u2018\u201c]\s*|[oe\xc0-\xff]\s(?=[A-Z])"
-_NUMBER = r"(?:[A-Z]|\d\d?)(?:\.(?:\d\d?|[A-Z]))+[.:]?|\(?(?:\d{1,3}|[A-Za-z]|[IVX]{2,4})[.)]"
+_NUMBER = r"(?:[A-Z]|\d\d?)(?:\.(?:\d\d?|[A-Z]))+[.:]?|\d+:|\(?(?:\d{1,3}|[A-Za-z]|[IVX]{2,4})[.)]"
 _MARKER = re.compile(rf"(?:{_BULLET}|(?:{_NUMBER})(?:\s+|(?<=\d)(?=[A-Z]{{3}}))){{1,4}}")
 _LABEL = re.compile(r"[A-Z][\w()/&, ]{1,30}:(\s|$)")
 _WORD = re.compile(r"[^\W\d_]{2}|\$\d")

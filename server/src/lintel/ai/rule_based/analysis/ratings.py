@@ -1,6 +1,7 @@
 """The inspector's ratings: short labels such as "Safety hazard" or "Repair or replace"."""
 
 import re
+from functools import lru_cache
 from itertools import chain
 
 from lintel.ai.rule_based.analysis.vocabulary import VOCABULARY, compile_phrases, split_words
@@ -17,6 +18,7 @@ _FILLER_WORDS = set(VOCABULARY["rating_fillers"])
 _RUN_IN_LABEL = re.compile(rf"(.{{3,{MAX_LABEL_LENGTH}}}?)(?::|\]| [-\u2013\u2014]) +(.+)")
 
 
+@lru_cache(maxsize=4096)
 def is_rating(text: str) -> bool:
     """Return whether `text` is only a rating: "Safety issue" is, and "Safety glass" is not."""
     if len(text) > MAX_LABEL_LENGTH:

@@ -6,9 +6,10 @@ from functools import cached_property
 
 from lintel.ai.rule_based.analysis.captions import find_captions
 from lintel.ai.rule_based.analysis.check_marks import read_check_marks
-from lintel.ai.rule_based.analysis.headings import FIELD_LABEL, build_sections
+from lintel.ai.rule_based.analysis.headings import FIELD_LABEL
 from lintel.ai.rule_based.analysis.paragraphs import Paragraph, build_paragraphs, ends_sentence
 from lintel.ai.rule_based.analysis.ratings import split_label
+from lintel.ai.rule_based.analysis.sections import build_sections
 from lintel.ai.rule_based.analysis.sentences import (
     FOLLOW_UP_KINDS,
     Sentence,

@@ -40,7 +40,7 @@ def build_title(block: Block, fallback: str | None) -> str:
     if block.title:
         headline = ": ".join(_split_heading(block.title.text)[-2:])
     else:
-        headline = shorten_sentence(find_statement(block)[:MAX_SENTENCE_LENGTH])
+        headline = _shorten_sentence(find_statement(block)[:MAX_SENTENCE_LENGTH])
     if fallback and not 0 < len(headline) <= MAX_HEADLINE_LENGTH:
         return fallback
     headline = textwrap.shorten(headline or block.text, MAX_HEADLINE_LENGTH, placeholder="\u2026")
@@ -49,7 +49,7 @@ def build_title(block: Block, fallback: str | None) -> str:
     return _ACRONYM.sub(lambda match: match[0].upper(), headline[0].upper() + headline[1:])
 
 
-def shorten_sentence(sentence: str) -> str:
+def _shorten_sentence(sentence: str) -> str:
     """Shorten "The gate was noted to be loose, which is unsafe." to "gate loose"."""
     text = _drop_labels(sentence.lower() if sentence.isupper() else sentence)
     text = _OPENING.sub("", FILLER_PHRASE.sub("", _PARENTHESIS.sub("", text)))
@@ -81,10 +81,8 @@ def _list_prefixes(text: str, boundary: re.Pattern[str]) -> list[str]:
 
 
 def _is_vague(headline: str) -> bool:
-    specific_text = _VAGUE_PART.sub("", headline)
-    return len(headline) <= MAX_VAGUE_LENGTH and not has_word_class(
-        specific_text, "component", "room"
-    )
+    is_specific = has_word_class(_VAGUE_PART.sub("", headline), "component", "room")
+    return len(headline) <= MAX_VAGUE_LENGTH and not is_specific
 
 
 def _states_defect(text: str) -> bool:

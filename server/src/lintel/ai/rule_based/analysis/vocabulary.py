@@ -35,4 +35,4 @@ def get_word_class(word: str) -> str | None:
 
 
 def has_word_class(text: str, *word_classes: str) -> bool:
-    return any(get_word_class(word) in word_classes for word in split_words(text))
+    return not set(word_classes).isdisjoint(map(get_word_class, split_words(text)))
