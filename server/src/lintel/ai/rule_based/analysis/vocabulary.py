@@ -20,8 +20,12 @@ _WORD_CLASSES = {
 
 def compile_phrases(phrases: Iterable[str], template: str = "{}") -> re.Pattern[str]:
     """Compile `template`, whose `{}` matches the longest of `phrases` as whole words."""
-    alternatives = "|".join(map(re.escape, sorted(phrases, key=len, reverse=True)))
-    return re.compile(template.format(rf"\b(?:{alternatives})(?!\w)"), re.IGNORECASE)
+    longest_first = sorted(phrases, key=len, reverse=True)
+    alternatives = "|".join(map(re.escape, longest_first))
+    # The lookahead rejects most positions before any alternative is tried.
+    initials = re.escape("".join({phrase[0] for phrase in longest_first}))
+    pattern = rf"\b(?=[{initials}])(?:{alternatives})(?!\w)"
+    return re.compile(template.format(pattern), re.IGNORECASE)
 
 
 def split_words(text: str) -> list[str]:
