@@ -18,26 +18,32 @@ LONG_STATEMENT = (
     ],
 )
 def test_statement_is_shortened_to_headline(text, expected):
-    assert build_title(build_block(text), fallback=None) == expected
+    assert build_title(build_block(text), "General repair", confidence=0) == expected
 
 
 def test_inspector_title_is_set_in_sentence_case():
     block = build_block("## FAULTY GFCI OUTLET\nIt would not reset.")
 
-    assert build_title(block, fallback=None) == "Faulty GFCI outlet"
+    assert build_title(block, "General repair", confidence=0) == "Faulty GFCI outlet"
 
 
 def test_vague_headline_gets_its_heading():
     block = build_block("## Dishwasher\nThe handle is broken.")
 
-    assert build_title(block, fallback=None) == "Dishwasher: handle broken"
+    assert build_title(block, "General repair", confidence=0) == "Dishwasher: handle broken"
 
 
-def test_long_statement_gives_fallback():
-    assert build_title(build_block(LONG_STATEMENT), fallback="Leaking pipe") == "Leaking pipe"
+def test_long_statement_gives_catalog_title():
+    assert build_title(build_block(LONG_STATEMENT), "Pipe leak", confidence=0.5) == "Pipe leak"
 
 
-def test_long_statement_without_fallback_is_truncated():
-    title = build_title(build_block(LONG_STATEMENT), fallback=None)
+def test_fragment_gives_catalog_title_of_strong_match():
+    block = build_block("## RUSTED THROUGH\nWater drips from the seam.")
+
+    assert build_title(block, "Leaking gutter", confidence=1) == "Leaking gutter"
+
+
+def test_long_statement_without_match_is_truncated():
+    title = build_title(build_block(LONG_STATEMENT), "General repair", confidence=0)
 
     assert title == "Long copper pipe from old boiler to far radiator upstairs by bay…"

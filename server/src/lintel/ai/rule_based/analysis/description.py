@@ -20,11 +20,9 @@ def describe_finding(group: Sequence[Block]) -> FindingDraft:
         headings=block.heading_texts,
         stated_price=find_price(" ".join(item.text for item in group)),
     )
-    # The catalog's title asserts a defect, which would overstate a mere recommendation.
-    catalog_title = repair.title if repair.is_specific and block.has_defect_sentence else None
     quote, page_number = build_quote(block)
     return FindingDraft(
-        title=build_title(block, fallback=catalog_title),
+        title=build_title(block, repair.title, confidence=repair.confidence),
         explanation=repair.explanation,
         priority=choose_priority(group, repair.priority),
         trade=repair.trade,

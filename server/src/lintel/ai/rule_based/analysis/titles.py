@@ -8,7 +8,12 @@ from lintel.ai.rule_based.analysis.fields import find_statement
 from lintel.ai.rule_based.analysis.ratings import is_rating, split_label
 from lintel.ai.rule_based.analysis.segmentation import Block
 from lintel.ai.rule_based.analysis.sentences import FILLER_PHRASE
-from lintel.ai.rule_based.analysis.vocabulary import DATA_DIRECTORY, compile_phrases, has_word_class
+from lintel.ai.rule_based.analysis.vocabulary import (
+    DATA_DIRECTORY,
+    compile_phrases,
+    has_word_class,
+    split_words,
+)
 
 MAX_HEADLINE_LENGTH = 70
 MAX_VAGUE_LENGTH = 40
@@ -17,6 +22,8 @@ MAX_SENTENCE_LENGTH = 400
 MAX_LABEL_WORD_COUNT = 6
 MAX_SUBJECT_LENGTH = 26
 MIN_HEADLINE_WORD_COUNT = 2
+MAX_FRAGMENT_WORD_COUNT = 3
+MIN_CONFIDENCE_OVER_FRAGMENT = 0.8
 
 _PHRASES = read_toml(DATA_DIRECTORY / "titles.toml")
 _REPLACEMENTS = {old: new for new, phrases in _PHRASES["replacements"].items() for old in phrases}
@@ -35,17 +42,20 @@ _PARENTHESIS = re.compile(r" ?\([^)]*\)")
 _SEPARATOR = re.compile(r" [-\u2013\u2014\\] |: ")
 
 
-def build_title(block: Block, fallback: str | None) -> str:
-    """Return the title. `fallback` replaces a statement that does not shorten to a headline."""
+def build_title(block: Block, catalog_title: str, *, confidence: float) -> str:
+    """Return the title. `confidence`, from 0 to 1, is that of the match with `catalog_title`."""
     if block.title:
         headline = ": ".join(_split_heading(block.title.text)[-2:])
     else:
         headline = _shorten_sentence(find_statement(block)[:MAX_SENTENCE_LENGTH])
-    if fallback and not 0 < len(headline) <= MAX_HEADLINE_LENGTH:
-        return fallback
+    # The catalog's title asserts a defect, which would overstate a mere recommendation.
+    if len(headline) > MAX_HEADLINE_LENGTH and confidence > 0 and block.has_defect_sentence:
+        return catalog_title
     headline = textwrap.shorten(headline or block.text, MAX_HEADLINE_LENGTH, placeholder="\u2026")
     if _is_vague(headline) and (subject := _find_subject(block)) and subject not in headline:
         headline = f"{subject}: {headline[0].lower()}{headline[1:].replace(':', '')}"
+    if _is_fragment(headline) and confidence >= MIN_CONFIDENCE_OVER_FRAGMENT:
+        return catalog_title
     return _ACRONYM.sub(lambda match: match[0].upper(), headline[0].upper() + headline[1:])
 
 
@@ -83,6 +93,11 @@ def _list_prefixes(text: str, boundary: re.Pattern[str]) -> list[str]:
 def _is_vague(headline: str) -> bool:
     is_specific = has_word_class(_VAGUE_PART.sub("", headline), "component", "room")
     return len(headline) <= MAX_VAGUE_LENGTH and not is_specific
+
+
+def _is_fragment(headline: str) -> bool:
+    is_complete = _states_defect(headline) and has_word_class(headline, "component")
+    return len(split_words(headline)) <= MAX_FRAGMENT_WORD_COUNT and not is_complete
 
 
 def _states_defect(text: str) -> bool:
