@@ -81,7 +81,7 @@ export async function startSession(
     paths.files,
     abortController.signal,
   );
-  const writer = new RowWriter(outbox, fileCache);
+  const writer = new RowWriter(outbox, rowCache, fileCache);
   const sender = new OutboxSender(outbox, rowCache, { api, files, fileCache });
   const stopSending = sender.start(services.network);
   const stopRemovingFiles = removeDeletedDocumentFiles(queryClient, fileCache);

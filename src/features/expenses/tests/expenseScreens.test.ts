@@ -143,6 +143,21 @@ describe('a receipt', () => {
     expect(server.rows.expenses).toMatchObject([{ documentId: 'document-1' }]);
   });
 
+  test('that was deleted elsewhere does not cost a new amount', async () => {
+    const { server } = await openProjectDetail({
+      documents: [createDocument()],
+      expenses: [createExpense({ vendor: 'Lumber yard' })],
+    });
+    await pressButton('Lumber yard');
+    await fillField('Amount', '350');
+    await pickValue('Or use one you have saved', 'document-1');
+    server.store.deleteRow('documents', 'document-1');
+
+    await pressButton('Save');
+
+    expect(server.rows.expenses).toMatchObject([{ amount: 350 }]);
+  });
+
   test('that is deleted leaves its expense', async () => {
     await openProjectDetail({
       documents: [

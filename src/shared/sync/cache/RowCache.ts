@@ -3,11 +3,12 @@ import type { AxiosInstance } from 'axios';
 import {
   LIST_RESOURCES,
   type ListResource,
+  queryKeys,
   SYNCED_RESOURCES,
   type SyncedResource,
 } from '../../api/queryKeys';
 import { removeById, upsertById } from '../../collections';
-import { getListQuery, type Row } from '../resources';
+import { type AccountRows, getListQuery, type Row } from '../resources';
 import type { QueryPersister } from './QueryPersister';
 
 /** Resources that only the server can derive from a write. */
@@ -30,6 +31,14 @@ export class RowCache {
     private readonly queryClient: QueryClient,
     private readonly persister: QueryPersister,
   ) {}
+
+  getRows(): AccountRows {
+    const entries = LIST_RESOURCES.map(resource => [
+      resource,
+      this.queryClient.getQueryData(queryKeys.list(resource)) ?? [],
+    ]);
+    return Object.fromEntries(entries);
+  }
 
   async refetchResources(
     resources: readonly SyncedResource[] = SYNCED_RESOURCES,

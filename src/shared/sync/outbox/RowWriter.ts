@@ -1,7 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 import type { ListResource } from '../../api/queryKeys';
-import { pickChangedFields } from '../../collections';
+import { findById, pickChangedFields } from '../../collections';
 import type { FileCache } from '../cache/FileCache';
+import type { RowCache } from '../cache/RowCache';
 import {
   type CreateBodies,
   type EditableResource,
@@ -9,6 +10,7 @@ import {
   type Row,
   type UpdateBodies,
 } from '../resources';
+import { applyEdits } from './applyEdits';
 import {
   type Edit,
   getRejectedChanges,
@@ -29,6 +31,7 @@ interface CreateOptions<Resource extends EditableResource> {
 export class RowWriter {
   constructor(
     private readonly outbox: Outbox,
+    private readonly rowCache: RowCache,
     private readonly fileCache: FileCache,
   ) {}
 
@@ -63,11 +66,7 @@ export class RowWriter {
     fields: UpdateBodies[Resource],
   ): Promise<void> {
     const changes = pickChangedFields(fields, row);
-    const blockedEdits = listRowEdits(
-      listBlockedEdits(this.outbox.edits),
-      resource,
-      row.id,
-    );
+    const blockedUpdates = this.listBlockedUpdates(resource, row);
     if (Object.keys(changes).length > 0) {
       await this.outbox.addEdit({
         resource,
@@ -79,14 +78,10 @@ export class RowWriter {
       });
     }
     // A blocked update would be sent after this one, and revert it.
-    for (const edit of blockedEdits.filter(
-      ({ action }) => action === 'update',
-    )) {
+    for (const edit of blockedUpdates) {
       // `row` shows the values of a waiting update, but not of a rejected one.
-      await this.removeFields(
-        edit,
-        Object.keys(isRejected(edit) ? fields : changes),
-      );
+      const replacedFields = isRejected(edit) ? fields : changes;
+      await this.removeFields(edit, Object.keys(replacedFields));
     }
   }
 
@@ -96,7 +91,8 @@ export class RowWriter {
     row: Row<Resource>,
     fields: UpdateBodies[Resource],
   ): Promise<void> {
-    const rejectedEdits = this.listRejectedEdits(resource, row);
+    const rowEdits = listRowEdits(this.outbox.edits, resource, row.id);
+    const rejectedEdits = rowEdits.filter(isRejected);
     await this.updateRow(resource, row, {
       ...getRejectedChanges(rejectedEdits),
       ...fields,
@@ -111,10 +107,14 @@ export class RowWriter {
     }
   }
 
+  /** Also discards the rejected edits of `row`, and of the rows deleted with it. */
   async deleteRow<Resource extends ListResource>(
     resource: Resource,
     row: Row<Resource>,
   ): Promise<void> {
+    const rejectedEdits = this.filterByShownRow(
+      this.outbox.edits.filter(isRejected),
+    );
     await this.outbox.addEdit({
       resource,
       action: 'delete',
@@ -123,8 +123,11 @@ export class RowWriter {
       url: `/${resource}/${row.id}`,
       body: {},
     });
-    for (const edit of this.listRejectedEdits(resource, row)) {
-      await this.discardEdit(edit);
+    const remainingEdits = this.filterByShownRow(rejectedEdits);
+    for (const edit of rejectedEdits) {
+      if (!remainingEdits.includes(edit)) {
+        await this.discardEdit(edit);
+      }
     }
   }
 
@@ -175,7 +178,15 @@ export class RowWriter {
     }
   }
 
-  private listRejectedEdits(resource: ListResource, row: Row): Edit[] {
-    return listRowEdits(this.outbox.edits, resource, row.id).filter(isRejected);
+  private listBlockedUpdates(resource: ListResource, row: Row): Edit[] {
+    const blockedEdits = listBlockedEdits(this.outbox.edits);
+    return listRowEdits(blockedEdits, resource, row.id).filter(
+      edit => edit.action === 'update',
+    );
+  }
+
+  private filterByShownRow(edits: Edit[]): Edit[] {
+    const rows = applyEdits(this.rowCache.getRows(), this.outbox.edits);
+    return edits.filter(edit => findById<Row>(rows[edit.resource], edit.rowId));
   }
 }

@@ -65,12 +65,24 @@ describe('a rejected update', () => {
     ]);
   });
 
-  test('is removed with its row', async () => {
+  test.each([
+    ['row', 'projects', 'project-1'],
+    ['home', 'homes', 'home-1'],
+  ] as const)('is removed with its %s', async (_, resource, id) => {
     const app = await startWithRejectedUpdate();
 
-    await app.deleteRow('projects', 'project-1');
+    await app.deleteRow(resource, id);
 
     expect(app.edits).toEqual([]);
+  });
+
+  test('remains when another row is deleted', async () => {
+    const app = await startWithRejectedUpdate();
+    const otherProject = await app.addProject('Paint the porch');
+
+    await app.deleteRow('projects', otherProject.id);
+
+    expect(app.edits).toMatchObject([{ body: { notes: 'Cedar' } }]);
   });
 });
 
