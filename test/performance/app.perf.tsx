@@ -1,5 +1,6 @@
+import { cleanupAsync, render } from '@testing-library/react-native';
 import { useState } from 'react';
-import { measureAsyncFunction, measureRenders } from 'reassure';
+import { configure, measureAsyncFunction, measureRenders } from 'reassure';
 import {
   createServer,
   createSignedInDevice,
@@ -15,6 +16,8 @@ const RUN_COUNT = 5;
 
 // Reassure turns off the optimizing compiler.
 jest.setTimeout(300_000);
+// With the default `cleanup`, a run starts while the previous one is unmounting.
+configure({ testingLibrary: { render, cleanup: cleanupAsync } });
 
 function LaunchedApp({ device }: { device: FakeDevice }) {
   const [services] = useState(() => device.startProcess());
