@@ -32,6 +32,8 @@ EXCLUDED_FACTOR = 0.75
 FORM_TEXT_FACTOR = 0.4
 BOILERPLATE_DECAY = 0.6
 OPENING_LENGTH = 50
+# Text that recurs more often is boilerplate.
+MAX_REPEAT_COUNT = 4
 MIN_PROSE_LENGTH = 25
 MAX_CONTEXT_DEPTH = 3
 MIN_REMARK_WORD_COUNT = 3
@@ -156,7 +158,7 @@ def _find_repeats(blocks: Sequence[Block]) -> set[Block]:
     return {
         block
         for group in groups.values()
-        if group[0].page_number != group[-1].page_number
+        if len(group) <= MAX_REPEAT_COUNT and group[0].page_number != group[-1].page_number
         for block in group
     }
 
