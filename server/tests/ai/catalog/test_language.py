@@ -28,3 +28,11 @@ def test_negations_share_one_form(text):
 
 def test_nonfactual_clause_ends_with_its_sentence():
     assert drop_nonfactual_clauses("Gaps can lead to rot. Seal them.") == "gaps . seal them."
+
+
+def test_negated_symptom_is_dropped_up_to_a_contrast():
+    assert drop_nonfactual_clauses("No visible leaks or rust, but it is old") == "but it is old"
+
+
+def test_optional_plural_is_ignored():
+    assert tokenize_text("outlet(s) loose") == ["outlet", "loos"]

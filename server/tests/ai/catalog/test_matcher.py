@@ -1,6 +1,6 @@
 import pytest
 
-from lintel.ai.catalog import find_related_repairs, match_repair
+from lintel.ai.catalog import find_related_repairs, find_repair_by_title, match_repair
 
 
 @pytest.mark.parametrize(
@@ -39,6 +39,44 @@ def test_component_named_as_a_location_is_not_the_subject():
 
 def test_specific_component_wins_over_a_generic_one():
     assert match_repair("An irrigation valve leaks.").title == "Sprinkler system needs repair"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_title"),
+    [
+        ("The stairway carpet is torn.", "Carpet worn or stained"),
+        ("The heat pump thermostat is old.", "Thermostat needs attention"),
+        ("The toilet room door is cracked.", "Damaged or missing door"),
+    ],
+)
+def test_head_of_a_compound_noun_is_the_subject(text, expected_title):
+    assert match_repair(text).title == expected_title
+
+
+def test_word_inside_a_component_is_not_a_defect():
+    match = match_repair("The breaker panel is obstructed by a water softener.")
+
+    assert match.title == "Electrical panel is hard to reach"
+
+
+def test_unlisted_defect_gives_the_catch_all_repair_of_its_component():
+    match = match_repair("The handrail is a length of rope.")
+
+    assert (match.title, match.priority) == ("Railing needs attention", "safety")
+
+
+def test_listed_defect_wins_over_the_catch_all_repair():
+    assert match_repair("The handrail is loose.").title == "Loose or damaged railing"
+
+
+def test_ambiguous_match_starts_with_a_caveat():
+    match = match_repair("The gutters and downspouts are rusted.")
+
+    assert match.explanation.startswith("This is Lintel's closest match")
+
+
+def test_clear_match_has_no_caveat():
+    assert match_repair("The toilet is loose.").explanation.startswith("A toilet that moves")
 
 
 def test_heading_supplies_the_component_that_the_text_omits():
@@ -82,7 +120,7 @@ def test_trade_named_inside_a_defect_is_not_a_recommendation():
 
 
 def test_component_without_a_known_defect_gives_the_general_repair_of_its_trade():
-    match = match_repair("The toilet faces north.")
+    match = match_repair("The drain pipe faces north.")
 
     assert (match.title, match.is_specific) == ("Plumbing repair", False)
 
@@ -96,6 +134,16 @@ def test_unknown_text_without_headings_gives_the_general_repair(text):
     match = match_repair(text)
 
     assert (match.title, match.trade, match.is_specific) == ("General repair", "Handyman", False)
+
+
+def test_repair_is_found_by_its_title():
+    match = find_repair_by_title("Loose toilet")
+
+    assert (match.trade, match.cost_low, match.cost_high) == ("Plumber", 150, 325)
+
+
+def test_unknown_title_finds_no_repair():
+    assert find_repair_by_title("Loose widget") is None
 
 
 def test_related_repairs_are_distinct_and_specific():

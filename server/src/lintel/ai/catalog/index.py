@@ -30,6 +30,7 @@ class CatalogIndex:
             Entry(catalog, repair) for catalog in catalogs for repair in catalog.repairs
         ]
         self.specificity = compute_specificity([repair for _, repair in self.entries])
+        self.components = frozenset().union(*(repair.components for _, repair in self.entries))
         self.trades_by_professional = {
             term: catalog.trade for catalog in catalogs for term in catalog.professionals
         }

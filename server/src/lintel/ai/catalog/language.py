@@ -11,9 +11,9 @@ from pydantic import BaseModel
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
-TOKEN_PATTERN = re.compile(r"[a-z0-9]+|[.;:,]")
+TOKEN_PATTERN = re.compile(r"[a-z0-9]+|[.;:,(]")
 NEGATION_PATTERN = re.compile(
-    r"\b(?:(?:not|\w+n['\u2019]t)(?: (?:appear|seem)(?: to)?)?"
+    r"\b(?:(?:not|\w+n['\u2019]t|(?:do|does|is|wo|ca)nt)(?: (?:appear|seem)(?: to)?)?"
     r"|(?:fails|failed|unable) to|no longer)\b"
 )
 
@@ -23,6 +23,9 @@ class Language(BaseModel):
 
     filler_words: frozenset[str]
     nonfactual_markers: list[str]
+    symptoms: list[str]
+    symptom_qualifiers: list[str]
+    location_nouns: list[str]
     location_prepositions: frozenset[str]
     generic_components: list[str]
     identifier_words: frozenset[str]
@@ -37,7 +40,12 @@ def read_toml(path: Path) -> dict[str, Any]:
 
 
 LANGUAGE = Language.model_validate(read_toml(DATA_DIRECTORY / "language.toml"))
-NONFACTUAL_CLAUSE_PATTERN = re.compile(rf"\b(?:{'|'.join(LANGUAGE.nonfactual_markers)})\b[^.;]*")
+NONFACTUAL_MARKER = "|".join(LANGUAGE.nonfactual_markers)
+SYMPTOM_QUALIFIER = "|".join(LANGUAGE.symptom_qualifiers)
+NEGATED_SYMPTOM = rf"(?:no|not)(?: (?:{SYMPTOM_QUALIFIER}))* (?:{'|'.join(LANGUAGE.symptoms)})"
+NONFACTUAL_CLAUSE_PATTERN = re.compile(
+    rf"\b(?:{NONFACTUAL_MARKER}|{NEGATED_SYMPTOM})\b.*?(?=[.;]|\bbut\b|\bhowever\b|$)", re.DOTALL
+)
 
 
 def drop_nonfactual_clauses(text: str) -> str:
@@ -47,12 +55,13 @@ def drop_nonfactual_clauses(text: str) -> str:
 
 def tokenize_text(text: str) -> list[str]:
     """Return the stems of `text`, with punctuation kept so that no term spans two clauses."""
-    normalized_text = NEGATION_PATTERN.sub("not", text.lower().replace("a/c", "ac"))
-    words = TOKEN_PATTERN.findall(normalized_text)
+    plain_text = text.lower().replace("a/c", "ac").replace("(s)", "")
+    words = TOKEN_PATTERN.findall(NEGATION_PATTERN.sub("not", plain_text))
     return [stem_word(word) for word in words if word not in LANGUAGE.filler_words]
 
 
 @lru_cache(maxsize=20_000)
 def stem_word(word: str) -> str:
+    # snowballstemmer delegates to the faster PyStemmer, which is a dependency for that reason.
     # A stemmer instance is stateful, so sharing one between threads is unsafe.
     return LANGUAGE.stem_overrides.get(word) or snowballstemmer.stemmer("english").stemWord(word)

@@ -6,14 +6,20 @@ from dataclasses import dataclass
 
 from lintel.ai.catalog.index import CatalogIndex, load_index
 from lintel.ai.catalog.mentions import Mentions
-from lintel.ai.catalog.pricing import compute_price
+from lintel.ai.catalog.pricing import Price, compute_price
 from lintel.ai.catalog.scoring import Candidate, score_candidates
 from lintel.ai.schemas import Priority, Trade
 
 MAX_TEXT_LENGTH = 1000
 MIN_SPECIFIC_SCORE = 0.85
+MIN_CERTAIN_SCORE = 1.1
+# A second candidate with this share of the best score makes the match ambiguous.
+AMBIGUITY_RATIO = 0.9
 FULL_CONFIDENCE_SCORE = 2.0
 SECTION_SCORE = 0.85
+UNCERTAINTY_CAVEAT = (
+    "This is Lintel's closest match and may describe a different repair, so check that it fits."
+)
 
 
 @dataclass(frozen=True)
@@ -45,14 +51,26 @@ def match_repair(
     """
     full_text = (text if text.startswith(title) else f"{title}. {text}")[:MAX_TEXT_LENGTH]
     candidate = select_candidate(full_text, headings)
-    price = compute_price(candidate.repair, full_text, stated_price)
+    return create_match(candidate, compute_price(candidate.repair, full_text, stated_price))
+
+
+def find_repair_by_title(title: str) -> RepairMatch | None:
+    for catalog, repair in load_index().entries:
+        if repair.title == title:
+            candidate = Candidate(repair, catalog.trade, FULL_CONFIDENCE_SCORE, has_defect=True)
+            return create_match(candidate, compute_price(repair, text="", stated_price=None))
+    return None
+
+
+def create_match(candidate: Candidate, price: Price) -> RepairMatch:
+    caveat = [UNCERTAINTY_CAVEAT] if candidate.is_uncertain else []
     return RepairMatch(
         title=candidate.repair.title,
         trade=candidate.trade,
         priority=candidate.repair.priority,
         cost_low=price.cost_low,
         cost_high=price.cost_high,
-        explanation=f"{candidate.repair.explanation} {price.basis}",
+        explanation=" ".join([*caveat, candidate.repair.explanation, price.basis]),
         confidence=min(1.0, candidate.score / FULL_CONFIDENCE_SCORE),
     )
 
@@ -71,9 +89,18 @@ def select_candidate(text: str, headings: Sequence[str]) -> Candidate:
     candidates = score_candidates(index, mentions)
     best = max(candidates, key=lambda item: (item.has_defect, item.score), default=None)
     if best and best.has_defect and best.score >= MIN_SPECIFIC_SCORE:
-        return best._replace(trade=select_trade(mentions, default_trade=best.trade))
+        trade = select_trade(mentions, default_trade=best.trade)
+        return best._replace(trade=trade, is_uncertain=is_uncertain(best, candidates))
     trade = select_trade(mentions, default_trade=infer_trade(index, mentions, candidates))
     return Candidate(index.catalogs[trade].general_repair, trade, score=0, has_defect=False)
+
+
+def is_uncertain(best: Candidate, candidates: list[Candidate]) -> bool:
+    return best.score < MIN_CERTAIN_SCORE or any(
+        candidate.has_defect and candidate.score > AMBIGUITY_RATIO * best.score
+        for candidate in candidates
+        if candidate is not best
+    )
 
 
 def select_trade(mentions: Mentions, *, default_trade: Trade) -> Trade:
@@ -86,7 +113,7 @@ def infer_trade(index: CatalogIndex, mentions: Mentions, candidates: list[Candid
     """Return the trade that the headings and the mentioned components point to most."""
     scores: dict[Trade, float] = defaultdict(float)
     for candidate in candidates:
-        scores[candidate.trade] += candidate.score
+        scores[candidate.trade] = max(scores[candidate.trade], candidate.score)
     for trade, catalog in index.catalogs.items():
         if catalog.sections & mentions.heading_terms:
             scores[trade] += SECTION_SCORE

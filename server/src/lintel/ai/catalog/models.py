@@ -46,6 +46,8 @@ class Repair(CostRange):
     defects: Terms = frozenset()
     contexts: Terms = frozenset()
     """Terms that favor this repair over a similar one, and never match alone."""
+    is_catch_all: bool = False
+    """Whether `explanation` holds for any defect of `components`, so that none need be listed."""
 
     @model_validator(mode="after")
     def validate_pricing_basis(self) -> Self:

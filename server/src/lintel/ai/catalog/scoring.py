@@ -3,12 +3,15 @@
 from typing import NamedTuple
 
 from lintel.ai.catalog.index import CatalogIndex, Entry
-from lintel.ai.catalog.mentions import Mentions
+from lintel.ai.catalog.mentions import Mention, Mentions
 from lintel.ai.catalog.models import Repair
-from lintel.ai.schemas import Trade
+from lintel.ai.schemas import Priority, Trade
 
 # A phrase stands for a component and a defect together.
 PHRASE_WEIGHT = 1.9
+UNLISTED_DEFECT_SCORE = 0.1
+# For a component that only modifies another, such as "fence" in "fence gate".
+MODIFIER_WEIGHT = 0.75
 SECONDARY_TERM_WEIGHT = 0.2
 HALF_WEIGHT_DISTANCE = 18
 HALF_WEIGHT_DEFECT_POSITION = 40
@@ -17,6 +20,8 @@ HALF_WEIGHT_DEFECT_COUNT = 250
 CONTEXT_BONUS = 0.2
 SECTION_BONUS = 0.1
 RECOMMENDED_TRADE_BONUS = 0.2
+# Of two close candidates, missing the hazard is the worse error.
+SAFETY_BONUS = 0.1
 
 
 class Candidate(NamedTuple):
@@ -24,6 +29,7 @@ class Candidate(NamedTuple):
     trade: Trade
     score: float
     has_defect: bool
+    is_uncertain: bool = False
 
 
 def score_candidates(index: CatalogIndex, mentions: Mentions) -> list[Candidate]:
@@ -34,16 +40,22 @@ def score_entry(index: CatalogIndex, entry: Entry, mentions: Mentions) -> Candid
     catalog, repair = entry
     scores = []
     has_defect = False
-    for term, (weight, position) in mentions.subjects.items():
+    for term, mention in mentions.subjects.items():
         if term in repair.phrases:
-            scores.append(weight * index.specificity[term] * PHRASE_WEIGHT)
+            scores.append(mention.weight * index.specificity[term] * PHRASE_WEIGHT)
             has_defect = True
         elif term in repair.components:
-            defect_score = score_defects(index, repair, mentions, position)
+            defect_score = score_defects(index, repair, mentions, mention.position)
+            weight = compute_component_weight(repair, mention)
             scores.append(weight * (index.specificity[term] + defect_score))
             has_defect = has_defect or defect_score > 0
     score = combine_scores(scores) * compute_context_factor(entry, mentions)
     return Candidate(repair, catalog.trade, score, has_defect)
+
+
+def compute_component_weight(repair: Repair, mention: Mention) -> float:
+    is_modifier = mention.head_noun and mention.head_noun not in repair.defects
+    return mention.weight * (MODIFIER_WEIGHT if is_modifier else 1)
 
 
 def score_defects(
@@ -55,7 +67,8 @@ def score_defects(
         distance = min([abs(position - component_position) for position in positions])
         penalty = distance / HALF_WEIGHT_DISTANCE + positions[0] / HALF_WEIGHT_DEFECT_POSITION
         scores.append(index.specificity[term] / (1 + penalty))
-    return combine_scores(scores) / (1 + len(repair.defects) / HALF_WEIGHT_DEFECT_COUNT)
+    score = combine_scores(scores) / (1 + len(repair.defects) / HALF_WEIGHT_DEFECT_COUNT)
+    return max(score, UNLISTED_DEFECT_SCORE) if repair.is_catch_all else score
 
 
 def compute_context_factor(entry: Entry, mentions: Mentions) -> float:
@@ -66,6 +79,8 @@ def compute_context_factor(entry: Entry, mentions: Mentions) -> float:
         factor += SECTION_BONUS
     if entry.catalog.trade in mentions.recommended_trades:
         factor += RECOMMENDED_TRADE_BONUS
+    if entry.repair.priority is Priority.SAFETY:
+        factor += SAFETY_BONUS
     return factor
 
 
