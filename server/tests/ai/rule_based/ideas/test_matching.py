@@ -2,6 +2,7 @@ import pytest
 
 from lintel.ai.rule_based.ideas.matching import find_certain_matches, find_related_titles
 from lintel.ai.rule_based.ideas.message import Message
+from lintel.ai.rule_based.ideas.renovations import GOALS, load_renovations
 
 
 def find_title(text):
@@ -47,6 +48,9 @@ def test_verb_selects_the_project(text, expected_title):
         "a pool table",
         "a dog door",
         "paint the mailbox",
+        "cover the pool",
+        "new glass in two windows",
+        "a metal roof on the shed",
         "a wine cellar in the basement",
         "I don't want a deck",
     ],
@@ -57,3 +61,13 @@ def test_incidental_word_is_no_certain_match(text):
 
 def test_misspelled_subject_is_related():
     assert find_related_titles(Message("redo my kitchn")) == ["Remodel the kitchen"]
+
+
+def test_goal_is_related_to_the_renovations_that_serve_it():
+    assert find_related_titles(Message("upstairs is too hot"))[0] == "Add a mini-split"
+
+
+def test_goals_name_only_existing_renovations():
+    goal_titles = {title for goal in GOALS for title in goal.titles}
+
+    assert goal_titles - {renovation.title for renovation in load_renovations()} == set()

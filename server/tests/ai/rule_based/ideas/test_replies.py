@@ -15,10 +15,33 @@ def test_missing_size_is_asked_for_with_suggestions():
 def test_size_completes_the_proposal():
     reply = get_reply("We would like a deck off the kitchen.", "12 by 16 feet")
 
-    assert (
-        reply.reply == "That is 192 sq ft, with footings, railing, steps and a permit. Two options:"
-    )
+    assert reply.reply == "That is 192 sq ft. Two options:"
     assert get_ranges(reply) == [("Treated wood", 3800, 7700), ("Composite", 7700, 13_400)]
+
+
+def test_scope_says_what_the_prices_include_and_exclude():
+    assert get_reply("a 12x16 deck").proposal.scope == (
+        "A deck: 192 sq ft. The prices include footings, railing, steps and a permit. "
+        "They don't include a roof, lighting or removal of an old deck."
+    )
+
+
+def test_question_about_inclusions_keeps_the_topic():
+    assert get_reply("a 12x16 deck", "does that include a roof?").proposal.title == "Build a deck"
+
+
+def test_quantity_multiplies_the_whole_price():
+    reply = get_reply("replace both thermostats")
+
+    assert get_ranges(reply) == [("Programmable", 260, 560), ("Smart", 500, 1100)]
+
+
+def test_quantity_can_be_reduced_to_one():
+    assert get_ranges(get_reply("two thermostats", "just one"))[0] == ("Programmable", 130, 280)
+
+
+def test_cancellation_withdraws_the_proposal():
+    assert get_reply("a 12x16 deck", "never mind").proposal is None
 
 
 def test_details_in_the_first_message_are_not_asked_for():
@@ -100,6 +123,12 @@ def test_alternative_keeps_the_size():
     assert reply.reply.startswith("Let's price a patio. That is 192 sq ft")
 
 
+def test_alternative_does_not_keep_the_quantity():
+    reply = get_reply("two decks, 10x10", "what about a patio instead?")
+
+    assert reply.reply.startswith("Let's price a patio. That is 100 sq ft")
+
+
 def test_different_idea_withdraws_the_proposal():
     reply = get_reply("a 12x16 deck", "actually we need a new roof")
 
@@ -130,6 +159,36 @@ def test_unknown_detail_is_admitted():
 
 def test_defect_is_priced_from_the_repair_catalog():
     assert get_reply("the kitchen faucet is leaking").proposal.title == "Leaking faucet"
+
+
+def test_minor_repair_can_share_a_visit():
+    assert get_ranges(get_reply("my toilet wont stop running")) == [
+        ("Book the repair now", 100, 250),
+        ("Add it to another job", 60, 180),
+    ]
+
+
+def test_serious_repair_can_follow_a_second_opinion():
+    reply = get_reply("the roof leaks")
+
+    assert get_ranges(reply)[1] == ("Get a second opinion, then repair", 550, 2100)
+
+
+def test_repair_is_only_suggested_if_no_defect_is_stated():
+    reply = get_reply("a new garage door spring")
+
+    assert reply.proposal is None
+    assert reply.suggested_replies[0] == "Garage door spring or cable faulty"
+
+
+def test_suggested_repair_is_priced_when_selected():
+    reply = get_reply("a new garage door spring", "Garage door spring or cable faulty")
+
+    assert get_ranges(reply)[0] == ("Book the repair now", 175, 400)
+
+
+def test_repair_can_become_its_replacement():
+    assert get_reply("the roof leaks", "what about replacing it").idea_title == "Replace the roof"
 
 
 def test_repair_offers_the_replacement():

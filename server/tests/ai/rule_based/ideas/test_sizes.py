@@ -20,6 +20,8 @@ def parse_answer(text, size_name):
         ("twelve by sixteen", 192),
         ("a 12-by-16-foot deck", 192),
         ("12 feet wide and 16 feet long", 192),
+        ("2 cars wide and 40 feet long", 800),
+        ("16 ft long, 12 wide", 192),
         ("12x16 in the back", 192),
         ("12'6\" x 16'", 200),
         ("3 x 4 m", 129),
@@ -53,6 +55,7 @@ def test_text_without_a_usable_area_gives_none(text):
         ("150'", 150),
         ("120 ft of 6 foot fence", 120),
         ("a 6 ft privacy fence", None),
+        ("120 ft long and 6 ft tall", 120),
         ("around a 40x60 yard", 200),
     ],
 )
@@ -72,6 +75,9 @@ def test_fence_length_is_distinguished_from_its_height(text, expected_length):
         ("the kitchen window", 1),
         ("the windows are drafty, all eleven of them", 11),
         ("new windows, probably 9", 9),
+        ("4 upstairs and 6 downstairs", 10),
+        ("two windows in each of the 3 bedrooms", 6),
+        ("a window in every bedroom", None),
         ("the windows", None),
         ("our 30 year old windows", None),
     ],
@@ -85,6 +91,9 @@ def test_count_is_read_as_people_type_it(text, expected_count):
     [
         ("three bedrooms and a hallway", 510),
         ("whole house", 1800),
+        ("3 of them", 600),
+        ("a 15x20 den and a 12x12 study", 444),
+        ("not 15x20, it is 12x12", 144),
         ("the bedrooms and the hallway", None),
     ],
 )

@@ -7,18 +7,19 @@ from functools import cache
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from lintel.ai.rule_based.ideas.message import Message, Occurrence, Role, get_indexes, parse_term
-from lintel.ai.rule_based.ideas.renovations import Renovation, load_renovations
+from lintel.ai.catalog.language import stem_word
+from lintel.ai.rule_based.ideas.message import (
+    NON_NOUNS,
+    Message,
+    Occurrence,
+    Role,
+    get_indexes,
+    parse_term,
+)
+from lintel.ai.rule_based.ideas.renovations import GOALS, Renovation, load_renovations
 from lintel.ai.rule_based.ideas.text import VOCABULARY
 
 MIN_MISSPELLING_LENGTH = 5
-NON_NOUNS = VOCABULARY.neutral_words.union(
-    VOCABULARY.clause_words,
-    VOCABULARY.request_words,
-    VOCABULARY.negation_words,
-    VOCABULARY.prepositions,
-    VOCABULARY.determiners,
-)
 
 
 @dataclass(frozen=True)
@@ -32,18 +33,17 @@ class Match:
 
 def find_certain_matches(message: Message) -> list[Match]:
     """Return the matches that can be priced without a confirmation, the most likely first."""
-    matches = [match for match in _find_matches(message) if match.is_certain]
-    return [
-        match
-        for match in matches
-        if not any(_is_subsumed(message, match, other) for other in matches)
-    ]
+    return _drop_subsumed(message, [match for match in _find_matches(message) if match.is_certain])
 
 
 def find_related_titles(message: Message) -> list[str]:
     """Return the titles of the renovations that `message` may mean, allowing for misspellings."""
     corrected_message = Message(" ".join(map(_correct_spelling, message.words)))
-    return get_unique_titles(_find_matches(corrected_message))
+    goal_titles = [
+        title for goal in GOALS if message.has_mention(goal.terms) for title in goal.titles
+    ]
+    matches = _drop_subsumed(corrected_message, _find_matches(corrected_message))
+    return list(dict.fromkeys([*get_unique_titles(matches), *goal_titles]))
 
 
 def get_unique_titles(matches: Iterable[Match]) -> list[str]:
@@ -70,7 +70,17 @@ def _create_match(message: Message, renovation: Renovation, occurrence: Occurren
     role = max(message.tokens[index].role for index in indexes)
     next_index = occurrence[-1].stop
     is_head = next_index in indexes or not _is_phrase_continued(message, next_index)
-    return Match(renovation, indexes, role, is_certain=is_head and role >= Role.NEUTRAL)
+    has_conflict = renovation.size and message.has_mention(renovation.size.conflicting_terms)
+    is_certain = is_head and role >= Role.NEUTRAL and not has_conflict
+    return Match(renovation, indexes, role, is_certain)
+
+
+def _drop_subsumed(message: Message, matches: list[Match]) -> list[Match]:
+    return [
+        match
+        for match in matches
+        if not any(_is_subsumed(message, match, other) for other in matches)
+    ]
 
 
 def _is_subsumed(message: Message, match: Match, other: Match) -> bool:
@@ -125,7 +135,9 @@ def _is_noun(word: str) -> bool:
     """Assume that an unknown word is a noun: at worst, that costs the owner a confirmation."""
     if word in NON_NOUNS or not word[0].isalpha():
         return False
-    return word in _get_subject_words() or not word.endswith(("ed", "ing", "ly"))
+    # The stemmer tells the suffix of "leaking" from the last letters of "spring".
+    has_suffix = word.endswith(("ed", "ing", "ly")) and stem_word(word) != word
+    return word in _get_subject_words() or not has_suffix
 
 
 def _correct_spelling(word: str) -> str:

@@ -12,6 +12,14 @@ from lintel.ai.rule_based.ideas.text import VOCABULARY, normalize_text, split_wo
 # Bounds the combinations that a repetitive message produces for a term of several parts.
 MAX_OCCURRENCE_COUNT = 4
 
+NON_NOUNS = VOCABULARY.neutral_words.union(
+    VOCABULARY.clause_words,
+    VOCABULARY.request_words,
+    VOCABULARY.negation_words,
+    VOCABULARY.prepositions,
+    VOCABULARY.determiners,
+)
+
 Phrase = tuple[str, ...]
 Occurrence = tuple[range, ...]
 """The token indexes of each part of a term."""
@@ -97,12 +105,14 @@ def _resolve_removal(words: Phrase) -> Phrase:
 def _tag_words(words: Sequence[str]) -> Iterator[Token]:
     role, clause_index, is_replacing = Role.NEUTRAL, 0, False
     for word, next_word in pairwise([*words, ""]):
+        started_role = None
         if word in VOCABULARY.clause_words or not word[0].isalnum():
             role, clause_index, is_replacing = Role.NEUTRAL, clause_index + 1, False
         elif role is not Role.NEGATED:
             is_replacing = is_replacing or word == "replace"
-            role = _get_started_role(word, next_word, is_replacing=is_replacing) or role
-        is_action = role is Role.ACTION_OBJECT and word in VOCABULARY.action_words
+            started_role = _get_started_role(word, next_word, is_replacing=is_replacing)
+            role = started_role or role
+        is_action = started_role is Role.ACTION_OBJECT
         yield Token(word, Role.REQUESTED if is_action else role, clause_index)
 
 
@@ -112,10 +122,18 @@ def _get_started_role(word: str, next_word: str, *, is_replacing: bool) -> Role 
         return None if next_word in ("sure", "idea", "know") else Role.NEGATED
     if word in VOCABULARY.request_words:
         return Role.REQUESTED
-    if word in VOCABULARY.action_words:
+    # Any other word before a determiner is taken for a verb, as in "fence the pool".
+    is_unlisted_verb = next_word in VOCABULARY.determiners and word not in NON_NOUNS
+    if word in VOCABULARY.action_words or (is_unlisted_verb and not word.endswith("ly")):
         return Role.ACTION_OBJECT
     if is_replacing and word == "with":
         return Role.REPLACEMENT
-    if word in VOCABULARY.prepositions and next_word in VOCABULARY.determiners | VOCABULARY.rooms:
-        return Role.LOCATION
-    return None
+    return Role.LOCATION if _starts_location(word, next_word) else None
+
+
+def _starts_location(word: str, next_word: str) -> bool:
+    if next_word.isdigit():
+        return word in ("in", "on")
+    return (
+        word in VOCABULARY.prepositions and next_word in VOCABULARY.determiners | VOCABULARY.rooms
+    )

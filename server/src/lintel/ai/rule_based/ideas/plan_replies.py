@@ -37,7 +37,7 @@ def create_opening_reply(plan: Plan, message: Message) -> IdeaReply:
     if question := plan.open_question:
         return _create_question_reply(plan, question, sentences)
     proposal = create_plan_proposal(plan)
-    sentences += _describe_proposal(proposal, plan, Plan(plan.renovation), message)
+    sentences += _introduce_proposal(proposal, plan, message)
     return _create_proposal_reply(plan, proposal, sentences, other_titles)
 
 
@@ -50,7 +50,7 @@ def create_follow_up_reply(plan: Plan, previous_plan: Plan, message: Message) ->
             sentences = ["Sorry, I didn't catch that."]
         return _create_question_reply(plan, question, sentences)
     proposal = create_plan_proposal(plan)
-    sentences += _describe_proposal(proposal, plan, previous_plan, message)
+    sentences += _describe_changes(proposal, plan, previous_plan, message)
     if not sentences:
         sentences = [describe_unchanged_proposal(proposal.title, message)]
     return _create_proposal_reply(plan, proposal, sentences, other_titles=[])
@@ -84,28 +84,33 @@ def _get_answers(question: SizeQuestion | ChoiceQuestion) -> list[str]:
     return [option.label for option in question.options]
 
 
-def _describe_proposal(
+def _introduce_proposal(proposal: Proposal, plan: Plan, message: Message) -> list[str]:
+    sentences = []
+    if plan.is_size_assumed or plan.is_option_assumed:
+        sentences.append("I'll assume a typical case.")
+    if description := describe_plan(plan):
+        sentences.append(f"That is {description}.")
+    if plan.budget:
+        sentences.append(describe_budget_fit(proposal, plan.budget))
+    sentences += answer_proposal_questions(proposal, message)
+    return [*sentences, INTRODUCTION_BY_APPROACH_COUNT[len(proposal.approaches)]]
+
+
+def _describe_changes(
     proposal: Proposal, plan: Plan, previous_plan: Plan, message: Message
 ) -> list[str]:
     """Return sentences about what `message` changed or asked."""
-    has_new_prices = (plan.size, plan.option) != (previous_plan.size, previous_plan.option)
+    if describe_plan(plan) != describe_plan(previous_plan):
+        return _introduce_proposal(proposal, plan, message)
     sentences = []
-    if has_new_prices:
-        if plan.is_size_assumed or plan.is_option_assumed:
-            sentences.append("I'll assume a typical case.")
-        sentences.append(f"That is {describe_plan(plan)}.")
-    has_new_preference = plan.preferred_approach is not previous_plan.preferred_approach
-    if has_new_preference and not has_new_prices:
+    if plan.preferred_approach is not previous_plan.preferred_approach:
         approach = proposal.approaches[0]
         sentences.append(
             f"“{approach.title}” comes to {format_cost_range(approach)}. I've put it first."
         )
-    if plan.budget and (has_new_prices or plan.budget != previous_plan.budget):
+    if plan.budget and plan.budget != previous_plan.budget:
         sentences.append(describe_budget_fit(proposal, plan.budget))
-    sentences += answer_proposal_questions(proposal, message)
-    if has_new_prices:
-        sentences.append(INTRODUCTION_BY_APPROACH_COUNT[len(proposal.approaches)])
-    return sentences
+    return sentences + answer_proposal_questions(proposal, message)
 
 
 def _describe_size_limits(plan: Plan, message: Message) -> list[str]:

@@ -3,6 +3,7 @@
 from dataclasses import dataclass, replace
 
 from lintel.ai.rule_based.ideas.budgets import parse_budget
+from lintel.ai.rule_based.ideas.counts import parse_quantity
 from lintel.ai.rule_based.ideas.message import Message, Role
 from lintel.ai.rule_based.ideas.renovations import (
     INTENTS,
@@ -19,6 +20,7 @@ from lintel.ai.rule_based.ideas.text import normalize_text
 @dataclass(frozen=True)
 class Plan:
     renovation: Renovation
+    quantity: int = 1
     size: float | None = None
     option: Option | None = None
     preferred_approach: PricedApproach | None = None
@@ -47,9 +49,16 @@ def update_plan(plan: Plan, message: Message, *, is_first_message: bool) -> Plan
         plan = _update_size(plan, message, size_question)
     return replace(
         plan,
+        quantity=_find_quantity(plan, message),
         preferred_approach=_find_approach(plan.renovation, message) or plan.preferred_approach,
         budget=parse_budget(message.normalized_text) or plan.budget,
     )
+
+
+def _find_quantity(plan: Plan, message: Message) -> int:
+    if message.has_mention(INTENTS.single_item):
+        return 1
+    return parse_quantity(message.normalized_text, plan.renovation.plural_nouns) or plan.quantity
 
 
 def _update_size(plan: Plan, message: Message, question: SizeQuestion) -> Plan:

@@ -31,7 +31,11 @@ class SizeQuestion(DataModel):
     """Converts a length to an area, for a surface of standard depth."""
     is_perimeter: bool = False
     """Whether two dimensions give the length around them."""
+    adds_dimensions: bool = False
+    """Whether "15x20 and 12x12" are parts of one area."""
     accepts_home_area: bool = False
+    conflicting_terms: list[str] = Field(default_factory=list)
+    """Terms that show the question to be the wrong one, as "shed" does for the home's area."""
 
 
 class Option(DataModel):
@@ -53,8 +57,10 @@ class Intents(DataModel):
     danger: list[str]
     defect: list[str]
     renewal: list[str]
+    replacement: list[str]
     topic_change: list[str]
     extent: list[str]
+    single_item: list[str]
     uncertainty: list[str]
     resize: list[str]
     lowest_cost: list[str]
@@ -63,10 +69,18 @@ class Intents(DataModel):
     duration: list[str]
     self_installation: list[str]
     resale: list[str]
+    inclusion: list[str]
+    cancellation: list[str]
     thanks: list[str]
     greeting: list[str]
 
 
+class Goal(DataModel):
+    terms: list[str]
+    titles: list[str]
+
+
+GOALS = TypeAdapter(list[Goal]).validate_python(read_data_file("goals.toml")["goals"])
 INTENTS = Intents.model_validate(read_data_file("intents.toml"))
 SIZES = TypeAdapter(dict[str, SizeQuestion]).validate_python(read_data_file("sizes.toml"))
 CHOICES = TypeAdapter(dict[str, ChoiceQuestion]).validate_python(read_data_file("choices.toml"))
@@ -89,6 +103,11 @@ class Renovation(DataModel):
     """Completes "Let's price ..."."""
     terms: list[str]
     includes: str
+    """Completes "The prices include ..."."""
+    excludes: str
+    """Completes "They don't include ..."."""
+    plural_nouns: list[str] = Field(default_factory=list)
+    """A count of one of these multiplies the whole price. The first is shown to the owner."""
     size: Annotated[SizeQuestion | None, BeforeValidator(lambda name: SIZES[name])] = None
     choice: Annotated[ChoiceQuestion | None, BeforeValidator(lambda name: CHOICES[name])] = None
     duration: str

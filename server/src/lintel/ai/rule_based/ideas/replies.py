@@ -2,13 +2,8 @@
 
 from collections.abc import Sequence
 
-from lintel.ai.catalog import RepairMatch
 from lintel.ai.rule_based.ideas.budgets import parse_budget
-from lintel.ai.rule_based.ideas.matching import (
-    find_certain_matches,
-    find_related_titles,
-    get_unique_titles,
-)
+from lintel.ai.rule_based.ideas.matching import find_related_titles
 from lintel.ai.rule_based.ideas.message import Message
 from lintel.ai.rule_based.ideas.plan_replies import (
     MAX_SUGGESTION_COUNT,
@@ -16,13 +11,14 @@ from lintel.ai.rule_based.ideas.plan_replies import (
     create_opening_reply,
 )
 from lintel.ai.rule_based.ideas.plans import Plan
-from lintel.ai.rule_based.ideas.proposals import create_repair_proposal
 from lintel.ai.rule_based.ideas.remarks import (
     answer_proposal_questions,
+    answer_repair_questions,
     describe_budget_fit,
     describe_unchanged_proposal,
 )
 from lintel.ai.rule_based.ideas.renovations import INTENTS
+from lintel.ai.rule_based.ideas.repairs import RepairTopic, create_repair_proposal, find_repair
 from lintel.ai.rule_based.ideas.topics import Topic, update_topic
 from lintel.ai.schemas import MAX_TITLE_LENGTH, ChatMessage, IdeaReply
 
@@ -49,41 +45,40 @@ def create_reply(messages: Sequence[ChatMessage]) -> IdeaReply:
 
 
 def _create_topic_reply(
-    topic: Plan | RepairMatch, previous_topic: Topic, message: Message
+    topic: Plan | RepairTopic, previous_topic: Topic, message: Message
 ) -> IdeaReply:
-    if isinstance(topic, RepairMatch):
+    if isinstance(topic, RepairTopic):
         return _create_repair_reply(topic, message, is_new=topic != previous_topic)
     if isinstance(previous_topic, Plan) and previous_topic.renovation is topic.renovation:
         return create_follow_up_reply(topic, previous_topic, message)
     return create_opening_reply(topic, message)
 
 
-def _create_repair_reply(repair: RepairMatch, message: Message, *, is_new: bool) -> IdeaReply:
-    proposal = create_repair_proposal(repair)
-    sentences = answer_proposal_questions(proposal, message)
+def _create_repair_reply(topic: RepairTopic, message: Message, *, is_new: bool) -> IdeaReply:
+    proposal = create_repair_proposal(topic.repair)
+    sentences = [*answer_repair_questions(message), *answer_proposal_questions(proposal, message)]
     if is_new:
-        sentences.insert(0, f"The closest repair I know is “{repair.title}”. {repair.explanation}")
+        sentences.insert(0, f"The closest repair I know is “{proposal.title}”.")
     if budget := parse_budget(message.normalized_text):
         sentences.append(describe_budget_fit(proposal, budget))
-    reply = " ".join(sentences) or describe_unchanged_proposal(repair.title, message)
+    reply = " ".join(sentences) or describe_unchanged_proposal(proposal.title, message)
     return IdeaReply(
         reply=reply,
-        suggested_replies=get_unique_titles(find_certain_matches(message))[:MAX_SUGGESTION_COUNT],
+        suggested_replies=[topic.replacement.title] if topic.replacement else [],
         proposal=proposal,
     )
 
 
 def _create_unknown_reply(message: Message, earlier_messages: Sequence[Message]) -> IdeaReply:
-    if _is_greeting(message):
+    if _is_greeting(message) or message.has_mention(INTENTS.cancellation):
         return IdeaReply(
             reply="Tell me what you'd like to fix, change or add, and I'll give you a rough cost.",
             suggested_replies=STARTER_REPLIES,
         )
-    related_titles = find_related_titles(message)[:MAX_SUGGESTION_COUNT]
+    repair_titles = [repair.title] if (repair := find_repair(message)) else []
+    related_titles = [*repair_titles, *find_related_titles(message)][:MAX_SUGGESTION_COUNT]
     if related_titles:
-        reply = (
-            "I'm not sure I have prices for that, and I won't guess. Tap a suggestion if it fits."
-        )
+        reply = "I'm not sure which work you mean, and I won't guess. Tap a suggestion if it fits."
     else:
         reply = "I don't have prices for that, and I won't guess. Try naming the work another way."
     # Later messages only add detail, so the first description names the idea.

@@ -5,6 +5,7 @@ import re
 from collections.abc import Iterator
 
 from lintel.ai.rule_based.ideas.budgets import remove_budgets
+from lintel.ai.rule_based.ideas.counts import HOME, NUMBER, count_items
 from lintel.ai.rule_based.ideas.renovations import SizeQuestion
 
 AREA_UNIT = "sq ft"
@@ -15,6 +16,8 @@ FEET_BY_UNIT = {
     r"inch(?:es)?\b|in\b(?! (?!x|by)[a-z])|\"": 1 / 12,
     r"y(?:ar)?ds\b|yd\b": 3,
     r"m(?:eters?|etres?)?(?![a-wyz\d])": 3.281,
+    r"cars? wide": 10,
+    r"cars? (?:long|deep)": 20,
 }
 SQUARE_FEET_BY_UNIT = {
     r"sq(?:uare)?\.? ?f(?:ee|oo)?t|sq?f|ft2|sq(?!\.? ?[fmy])": 1,
@@ -22,37 +25,23 @@ SQUARE_FEET_BY_UNIT = {
     r"sq(?:uare)?\.? ?m(?:eters?|etres?)?|m2": 10.764,
     r"acres?": 43_560,
 }
-DIGITS_BY_PATTERN = {
-    r"\b(?:a )?half (?:a )?dozen\b": "6",
-    r"\b2 dozen\b": "24",
-    r"\b(?:a |1 )?dozen\b": "12",
-    r"\b(?:a couple|a pair|both)(?: of)?\b": "2",
-    r"\b(?:half|1/2)(?: an)?(?= acre)": "0.5",
-    r"\b(?:quarter|1/4)(?: of an)?(?= acre)": "0.25",
-}
 
-NUMBER = r"(?<![\d.,/])(\d{1,7}(?:\.\d+)?|\.\d+)(?![.,/]?\d)"
 LENGTH_UNITS = "|".join(FEET_BY_UNIT)
 SIDE = rf"{NUMBER} ?({LENGTH_UNITS})?(?: (?:wide|long|deep))?"
 FEET_AND_INCHES_PATTERN = re.compile(r"(\d{1,4}) ?(?:'|ft|feet) ?(\d\d?) ?(?:\"|in(?:ches)?\b)")
-DIMENSIONS_PATTERN = re.compile(rf"{SIDE} ?(?:x|by|\*|(?<=[egp] )and) ?{SIDE}")
+# "And" or a comma joins two sides only after a direction: "12 ft wide and 16 ft long".
+SIDE_SEPARATOR = r" ?(?:x|by|\*) ?|(?<=wide|long|deep),? (?:and )?(?:about )?"
+DIMENSIONS_PATTERN = re.compile(rf"{SIDE}(?:{SIDE_SEPARATOR}){SIDE}")
+CORRECTION_PATTERN = re.compile(r"\b(?:not?|or|instead|actually|meant?)\b")
+HEIGHT_PATTERN = re.compile(rf"{NUMBER} ?(?:{LENGTH_UNITS})? ?(?:tall|high)\b")
 AREA_PATTERN = re.compile(rf"{NUMBER}(k?) ?({'|'.join(SQUARE_FEET_BY_UNIT)})\b")
-LENGTH_PATTERN = re.compile(rf"{NUMBER} ?(?:linear )?({LENGTH_UNITS})(?! ?(?:tall|high|deep))")
-HOME = r"(?:house|home|ranch|colonial|bungalow|condo|lot|property)"
+LENGTH_PATTERN = re.compile(rf"{NUMBER} ?(?:linear )?({LENGTH_UNITS})(?! ?deep)")
 HOME_AREA_PATTERN = re.compile(
     rf"{AREA_PATTERN.pattern}(?: \w+ story)? {HOME}\b|{HOME} is (?:about )?{AREA_PATTERN.pattern}"
 )
-NON_MODIFIER = r"(?:years?|story|ft|foot|inch|an?|the|my|our|and|for|in|on|with)\b"
-MODIFIERS = rf"(?:(?!{NON_MODIFIER})[a-z]+ ){{0,2}}?"
-ITEM_PREFIX = (
-    rf"(?:{NUMBER}(?: of (?:the|my|our))? ?{MODIFIERS}|\b(?:an?|the|my|our) {MODIFIERS}|^|, |and )"
-)
-# A count without its noun: "there are 11 of them", or "new lights, probably 8".
-DETACHED_COUNT_PATTERN = re.compile(
-    r"\d(?= (?:of them|total|in all)\b)|[,.] (?:[a-z]+ ){0,3}\d\d?(?=[.!?]*$)"
-)
+# A number after "for" is a price: "can we do it for 15".
 BARE_NUMBER_PATTERN = re.compile(
-    rf"(?:[a-z',~ ]*|\D*\d+ ?(?:-|to|or) ?){NUMBER}"
+    rf"(?:[a-z',~ ]*(?<!for )|\D*\d+ ?(?:-|to|or) ?){NUMBER}"
     r"(?: ?(?:ish|or so|of them|total|in all|maybe|i think|instead|please|[,.!?]))*"
 )
 
@@ -66,7 +55,7 @@ def parse_size(normalized_text: str, question: SizeQuestion) -> float | None:
 
 def find_sizes(normalized_text: str, question: SizeQuestion) -> list[float]:
     text = _prepare_text(normalized_text, question)
-    sizes = list(_find_measurements(text, question)) or _count_items(text, question)
+    sizes = list(_find_measurements(text, question)) or count_items(text, question)
     return [round(size, 1 if size < 20 else 0) for size in sizes]
 
 
@@ -85,9 +74,7 @@ def format_size(size: float, question: SizeQuestion) -> str:
 
 
 def _prepare_text(normalized_text: str, question: SizeQuestion) -> str:
-    text = remove_budgets(normalized_text)
-    for pattern, digits in DIGITS_BY_PATTERN.items():
-        text = re.sub(pattern, digits, text)
+    text = HEIGHT_PATTERN.sub("", remove_budgets(normalized_text))
     text = FEET_AND_INCHES_PATTERN.sub(
         lambda match: f"{int(match[1]) + int(match[2]) / 12} ft", text
     )
@@ -105,7 +92,9 @@ def _find_measurements(text: str, question: SizeQuestion) -> Iterator[float]:
         yield from lengths
     elif question.unit == AREA_UNIT:
         yield from (length * question.depth_feet for length in lengths if question.depth_feet)
-        yield from map(math.prod, dimensions)
+        areas = [math.prod(sides) for sides in dimensions]
+        is_list = question.adds_dimensions and not CORRECTION_PATTERN.search(text)
+        yield from [sum(areas)] if areas and is_list else areas
         for number, thousands_suffix, unit in AREA_PATTERN.findall(text):
             multiplier = 1000 if thousands_suffix else 1
             yield float(number) * multiplier * _get_unit_factor(unit, SQUARE_FEET_BY_UNIT)
@@ -122,20 +111,3 @@ def _convert_dimensions(
 
 def _get_unit_factor(unit: str, factor_by_pattern: dict[str, float]) -> float:
     return next(factor for key, factor in factor_by_pattern.items() if re.fullmatch(key, unit))
-
-
-def _count_items(text: str, question: SizeQuestion) -> list[float]:
-    """Return the total size of the items in "3 small bedrooms and the hallway", if it has any."""
-    size_by_noun = {question.unit.lower(): 1, **question.equivalents}
-    if question.plural_unit:
-        text = DETACHED_COUNT_PATTERN.sub(rf"\g<0> {question.plural_unit}", text)
-    pattern = rf"{ITEM_PREFIX}({'|'.join(size_by_noun)})(s?)\b(?! (?:{HOME}|replacement)\b)"
-    items = re.findall(pattern, text)
-    sizes = [
-        float(number or 1) * size_by_noun[noun]
-        for number, noun, plural_suffix in items
-        if number or not plural_suffix
-    ]
-    # The total of "the bedrooms and the hallway" is unknown.
-    is_partial = len(sizes) < len(items) and not any(number for number, _, _ in items)
-    return [sum(sizes)] if sizes and not is_partial else []

@@ -23,6 +23,14 @@ REPLACEMENT_BY_PATTERN = {
     r"(?<=\d),(?=\d{3}(?!\d))": "",
     r"(?<=\d) ?thousand\b": "k",
 }
+DIGITS_BY_PATTERN = {
+    r"\b(?:a )?half (?:a )?dozen\b": "6",
+    r"\b2 dozen\b": "24",
+    r"\b(?:a |1 )?dozen\b": "12",
+    r"\b(?:a couple|a pair|both)(?: of)?\b": "2",
+    r"\b(?:half|1/2)(?: an)?(?= acre)": "0.5",
+    r"\b(?:quarter|1/4)(?: of an)?(?= acre)": "0.25",
+}
 WORD_PATTERN = re.compile(r"\d+(?:\.\d+|st\b|nd\b|rd\b)?|[^\W\d_]+|[.,;:!?]")
 
 
@@ -64,7 +72,10 @@ def normalize_text(text: str) -> str:
     text = unicodedata.normalize("NFKC", text.translate(ASCII_BY_CHARACTER)).lower()
     for pattern, replacement in REPLACEMENT_BY_PATTERN.items():
         text = re.sub(pattern, replacement, text)
-    return str(alpha2digit(text.strip(), "en", threshold=0))
+    text = str(alpha2digit(text.strip(), "en", threshold=0))
+    for pattern, digits in DIGITS_BY_PATTERN.items():
+        text = re.sub(pattern, digits, text)
+    return text
 
 
 def split_words(normalized_text: str) -> tuple[str, ...]:

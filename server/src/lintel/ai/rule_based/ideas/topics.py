@@ -2,20 +2,26 @@
 
 from dataclasses import replace
 
-from lintel.ai.catalog import RepairMatch, match_repair
-from lintel.ai.rule_based.ideas.matching import Match, find_certain_matches
+from lintel.ai.catalog import find_repair_by_title
+from lintel.ai.rule_based.ideas.matching import Match, find_certain_matches, get_unique_titles
 from lintel.ai.rule_based.ideas.message import Message, Role
 from lintel.ai.rule_based.ideas.plans import Plan, update_plan
 from lintel.ai.rule_based.ideas.renovations import INTENTS, Renovation
+from lintel.ai.rule_based.ideas.repairs import RepairTopic, find_repair
 
 # "A patio" is a request although it has no verb.
 MAX_BARE_REQUEST_WORD_COUNT = 3
 
-Topic = Plan | RepairMatch | None
+Topic = Plan | RepairTopic | None
 
 
 def update_topic(topic: Topic, message: Message) -> Topic:
     matches = find_certain_matches(message)
+    if not matches and message.has_mention(INTENTS.cancellation):
+        return None
+    # "Does that include a roof?" is no request for a roof.
+    if topic and message.has_mention(INTENTS.inclusion):
+        return topic
     if not isinstance(topic, Plan):
         return _find_new_topic(topic, message, matches) or topic
     plan = update_plan(topic, message, is_first_message=False)
@@ -44,22 +50,24 @@ def _is_request(message: Message, matches: list[Match], *, has_details: bool) ->
 
 
 def _find_new_topic(topic: Topic, message: Message, matches: list[Match]) -> Topic:
-    has_defect = message.has_mention(INTENTS.defect) and not message.has_mention(INTENTS.renewal)
-    has_renovation = bool(matches) or isinstance(topic, Plan)
-    if (has_defect or not has_renovation) and (repair := _find_repair(message, matches)):
-        return repair
-    if not matches:
+    # Suggested replies are titles, so a title must always select its own repair.
+    if repair := find_repair_by_title(message.text):
+        return RepairTopic(repair)
+    renovation = matches[0].renovation if matches else None
+    if _describes_defect(message, matches):
+        repair = find_repair(message)
+        return RepairTopic(repair, renovation) if repair else None
+    if renovation is None and isinstance(topic, RepairTopic):
+        renovation = topic.replacement if message.has_mention(INTENTS.replacement) else None
+    if renovation is None:
         return None
-    return update_plan(_start_plan(topic, matches[0].renovation), message, is_first_message=True)
+    return update_plan(_start_plan(topic, renovation), message, is_first_message=True)
 
 
-def _find_repair(message: Message, matches: list[Match]) -> RepairMatch | None:
-    descriptions = [message.text]
-    if matches:
-        # The catalog knows inspectors' words for a defect, which "fix the fence" lacks.
-        subject = " ".join(message.words[index] for index in sorted(matches[0].indexes))
-        descriptions += [f"{subject} inoperative", f"{subject} damaged"]
-    return next((repair for repair in map(match_repair, descriptions) if repair.is_specific), None)
+def _describes_defect(message: Message, matches: list[Match]) -> bool:
+    if message.has_mention(INTENTS.renewal) or message.text in get_unique_titles(matches):
+        return False
+    return message.has_mention(INTENTS.defect)
 
 
 def _start_plan(topic: Topic, renovation: Renovation) -> Plan:
@@ -68,6 +76,7 @@ def _start_plan(topic: Topic, renovation: Renovation) -> Plan:
         return replace(
             topic,
             renovation=renovation,
+            quantity=1,
             option=None,
             is_option_assumed=False,
             preferred_approach=None,
