@@ -1,6 +1,6 @@
 import { render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import type { Authenticator } from '../src/features/auth/domain/Authenticator';
+import type { Authenticator } from '../src/features/auth/services/Authenticator';
 import {
   AuthProvider,
   useAuthenticator,

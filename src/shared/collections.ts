@@ -53,3 +53,15 @@ export function pickChangedFields<Fields extends object>(
   );
   return Object.fromEntries(entries) as Partial<Fields>;
 }
+
+export function collectIds(items: readonly { id: string }[]): Set<unknown> {
+  return new Set(items.map(item => item.id));
+}
+
+/** Returns whether `id` is given and no item has it. */
+export function isMissing(
+  items: readonly { id: string }[],
+  id: string | undefined,
+): boolean {
+  return id !== undefined && !findById(items, id);
+}

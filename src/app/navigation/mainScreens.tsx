@@ -14,6 +14,7 @@ import {
   MarkFixedScreen,
   RepairRequestPreviewScreen,
   RepairRequestScreen,
+  ReportDateScreen,
   RestatedFindingsScreen,
 } from '../../features/reports';
 import { SearchScreen } from '../../features/search';
@@ -70,6 +71,11 @@ export const MAIN_SCREENS = (
       name="ImportReport"
       component={ImportReportScreen}
       options={{ title: 'Import report' }}
+    />
+    <Stack.Screen
+      name="ReportDate"
+      component={ReportDateScreen}
+      options={{ title: 'Change date' }}
     />
     <Stack.Screen
       name="FindingDetail"

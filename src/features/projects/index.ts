@@ -1,6 +1,6 @@
 export { BudgetCard } from './components/BudgetCard';
 export { HistorySection } from './components/HistorySection';
-export { StatusSelector } from './components/StatusSelector';
+export { ProjectHeading } from './components/ProjectHeading';
 export { getTotalInvested } from './domain/budget';
 export {
   comparePriority,

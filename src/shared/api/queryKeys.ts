@@ -22,8 +22,8 @@ export const queryKeys = {
   list: (resource: ListResource) => [resource] as const,
   history: (projectId: string) => ['history', projectId] as const,
   estimates: (homeId: string) => ['estimates', homeId] as const,
-  restatedFindings: (reportId: string, homeReportIds: string[]) =>
-    ['restatedFindings', reportId, homeReportIds] as const,
+  restatedFindings: (reportId: string, homeReports: object[]) =>
+    ['restatedFindings', reportId, homeReports] as const,
   search: (query: string) => ['search', query] as const,
   file: (...identifiers: unknown[]) => ['file', ...identifiers] as const,
 };

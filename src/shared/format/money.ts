@@ -53,3 +53,24 @@ export function parseWholeDollars(text: string): number | null {
 export function formatMoneyInput(amount: number | null | undefined): string {
   return typeof amount === 'number' ? formatMoney(amount) : '';
 }
+
+function isDigitInserted(shorter: string, longer: string): boolean {
+  return [...longer.matchAll(/\d/g)].some(
+    ({ index }) => longer.slice(0, index) + longer.slice(index + 1) === shorter,
+  );
+}
+
+/**
+ * Removes the thousands separators that one typed or deleted digit has
+ * misplaced: `$1,200` followed by `0` gives `$12000`, not `$1,2000`.
+ */
+export function removeStaleSeparators(
+  text: string,
+  previousText: string,
+): string {
+  const isDigitEdit =
+    isDigitInserted(previousText, text) || isDigitInserted(text, previousText);
+  const hasBecomeInvalid =
+    parseMoney(previousText) !== null && parseMoney(text) === null;
+  return isDigitEdit && hasBecomeInvalid ? text.replaceAll(',', '') : text;
+}

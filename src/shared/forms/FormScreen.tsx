@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { getCodeMessage } from '../api/errors';
 import { NeedsConnection, ScrollContent, StackScreen } from '../layout';
-import { useStackNavigation } from '../navigation/routes';
+
 import { useDiscardGuard } from '../navigation/useDiscardGuard';
 import { useIsOnline } from '../sync';
 import { Button, Notice } from '../ui';
@@ -13,7 +14,7 @@ interface FormScreenProps<Values extends FieldValues> {
   submitLabel?: string;
   shouldConfirmDiscard?: boolean;
   isConnectionRequired?: boolean;
-  /** Closes the form once the row that it edits no longer exists. */
+  /** The fields then stay, so that the user can copy what they typed. */
   isRowDeleted?: boolean;
   children: ReactNode;
 }
@@ -26,7 +27,6 @@ export function FormScreen<Values extends FieldValues>({
   isRowDeleted = false,
   children,
 }: FormScreenProps<Values>): ReactElement {
-  const navigation = useStackNavigation();
   const scrollView = useScrollToFocusedInput();
   const isBlocked = !useIsOnline() && isConnectionRequired;
   const { submit, submitError, formState } = form;
@@ -37,22 +37,20 @@ export function FormScreen<Values extends FieldValues>({
       !submit.isRunning &&
       !isRowDeleted,
   );
-  useEffect(() => {
-    if (isRowDeleted) {
-      navigation.goBack();
-    }
-  }, [isRowDeleted, navigation]);
 
   const footer = (
     <>
       {submitError !== undefined && (
         <Notice tone="destructive" title={submitError} />
       )}
+      {isRowDeleted && (
+        <Notice tone="caution" title={getCodeMessage('not_found')} />
+      )}
       {isBlocked && <NeedsConnection />}
       <Button
         label={submitLabel}
         isBusy={submit.isRunning}
-        isDisabled={isBlocked}
+        isDisabled={isBlocked || isRowDeleted}
         onPress={submit.run}
       />
     </>

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { type FieldValues, useWatch } from 'react-hook-form';
-import { formatMoney, parseMoney } from '../format/money';
+import {
+  formatMoney,
+  parseMoney,
+  removeStaleSeparators,
+} from '../format/money';
 import { TextField, type TextFieldProps } from './TextField';
 
 function formatWholeAmount(text: string): string {
@@ -22,6 +26,7 @@ export function MoneyField<Values extends FieldValues>({
     <TextField
       inputMode="decimal"
       placeholder="$"
+      formatOnChange={removeStaleSeparators}
       formatOnBlur={formatWholeAmount}
       hint={hasCents ? `Saved as ${formatMoney(Math.round(amount))}` : hint}
       {...props}

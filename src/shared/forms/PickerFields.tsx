@@ -107,7 +107,8 @@ export function SelectField<Values extends FieldValues>({
 }: OptionFieldProps<Values>): ReactElement {
   const { OptionPicker } = useServices().components;
   const { field, fieldState } = useController({ control: form.control, name });
-  const selectedOption = options.find(option => option.value === field.value);
+  const selectedOption =
+    options.find(option => option.value === field.value) ?? options[0];
   return (
     <FieldLayout
       label={label}

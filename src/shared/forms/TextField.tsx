@@ -11,6 +11,7 @@ export interface TextFieldProps<Values extends FieldValues>
   nextName?: Path<Values>;
   /** A field whose validity depends on this one. */
   dependentName?: Path<Values>;
+  formatOnChange?(text: string, previousText: string): string;
   formatOnBlur?(text: string): string;
   trailing?: ReactNode;
 }
@@ -22,6 +23,7 @@ export function TextField<Values extends FieldValues>({
   hint,
   nextName,
   dependentName,
+  formatOnChange = text => text,
   formatOnBlur,
   trailing,
   ...inputProps
@@ -54,7 +56,9 @@ export function TextField<Values extends FieldValues>({
           ref={field.ref}
           aria-label={label}
           value={field.value}
-          onChangeText={field.onChange}
+          onChangeText={text =>
+            field.onChange(formatOnChange(text, field.value))
+          }
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           returnKeyType={inputProps.multiline ? undefined : returnKeyType}

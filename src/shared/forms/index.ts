@@ -4,6 +4,7 @@ export { FormScreen } from './FormScreen';
 export { MoneyField } from './MoneyField';
 export { PasswordField } from './PasswordField';
 export { ChipField, DateField, SelectField } from './PickerFields';
-export { RejectionNotice, useRowDraft } from './rowDraft';
+export { RejectionNotice } from './RejectionNotice';
 export { TextField, type TextFieldProps } from './TextField';
 export { type FormModel, useFormModel } from './useFormModel';
+export { useRowDraft } from './useRowDraft';

@@ -19,6 +19,11 @@ export const moneyRule: TextRule = string()
   .defined()
   .trim()
   .test(
+    'sign',
+    "An amount can't be negative.",
+    text => !/^\$?\s*[-−]/.test(text),
+  )
+  .test(
     'format',
     'Enter dollars like 1,200 or 5.99.',
     text => text === '' || parseWholeDollars(text) !== null,

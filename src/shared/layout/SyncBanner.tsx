@@ -23,7 +23,10 @@ function useSyncProblem(): ComponentProps<typeof Notice> | null {
   if (rejectedCount > 0) {
     return {
       tone: 'destructive',
-      title: `${formatCount(rejectedCount, 'change')} couldn't be saved`,
+      title: joinDetails(
+        !isOnline && 'Offline',
+        `${formatCount(rejectedCount, 'change')} couldn't be saved`,
+      ),
     };
   }
   const hasStaleRows = isLoaded && loadError !== null;

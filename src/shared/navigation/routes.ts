@@ -7,7 +7,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { ProjectStatus } from '../api/types';
+import type { Project, ProjectStatus } from '../api/types';
 
 export type HomeSection = 'overview' | 'report' | 'documents';
 
@@ -26,12 +26,16 @@ export type StackParams = {
   FirstHome: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   HomeForm: { homeId?: string };
-  ProjectDetail: { projectId: string };
-  ProjectForm: { projectId?: string };
+  ProjectDetail: { projectId: string; isJustEntered?: boolean };
+  ProjectForm: {
+    projectId?: string;
+    template?: Pick<Project, 'homeId' | 'status'>;
+  };
   ExpenseForm: { projectId: string; expenseId?: string };
   DocumentViewer: { documentId: string; page?: number };
   DocumentForm: { documentId: string };
   ImportReport: undefined;
+  ReportDate: { reportId: string };
   FindingDetail: { findingId: string };
   FindingForm: { reportId: string; findingId?: string };
   HighPriorityFindings: { homeId: string };

@@ -23,4 +23,4 @@ export type {
 } from './resources';
 export { type Session, startSession, useSession } from './session';
 export { SessionProvider, useRows } from './SessionProvider';
-export { getUserPaths, removeUserData } from './userStorage';
+export { getUserPaths, hasUnsentData, removeUserData } from './userStorage';

@@ -40,6 +40,7 @@ export interface UpdateBodies {
   expenses: Schemas['ExpenseUpdate'];
   findings: Schemas['FindingUpdate'];
   documents: Schemas['DocumentUpdate'];
+  reports: Schemas['ReportUpdate'];
 }
 
 export type EditableResource = keyof UpdateBodies;

@@ -8,6 +8,8 @@ interface UserPaths {
   /** Keys, or their prefix, in key-value storage. */
   outbox: string;
   selectedHome: string;
+  /** A prefix of both keys and directories. */
+  imports: string;
 }
 
 /** A change to a stored format needs a new version here, and a migration. */
@@ -19,6 +21,7 @@ export function getUserPaths(userId: string): UserPaths {
     files: `${root}/files/v1`,
     outbox: `${root}/outbox/v1/`,
     selectedHome: `${root}/selectedHome`,
+    imports: `${root}/imports/v1/`,
   };
 }
 
@@ -35,4 +38,13 @@ export async function removeUserData(
     files.removePath(root),
     ...keys.map(key => keyValueStorage.removeItem(key)),
   ]);
+}
+
+export async function hasUnsentData(
+  { keyValueStorage }: PlatformServices,
+  userId: string,
+): Promise<boolean> {
+  const { outbox, imports } = getUserPaths(userId);
+  const keys = await keyValueStorage.getAllKeys();
+  return keys.some(key => key.startsWith(outbox) || key.startsWith(imports));
 }

@@ -6,7 +6,7 @@ export { Checkbox } from './components/Checkbox';
 export { Chip, ChipGroup, FilterChips } from './components/Chips';
 export { EmptyState, ErrorState } from './components/EmptyState';
 export { Disclaimer, Footnote } from './components/Footnote';
-export { Icon, IconTile, Spinner } from './components/Icon';
+export { Icon, IconTile } from './components/Icon';
 export {
   getRowPosition,
   ListRow,
@@ -15,14 +15,21 @@ export {
 export { Logo } from './components/Logo';
 export { Notice } from './components/Notice';
 export { ProgressBar } from './components/ProgressBar';
-export { Section, SectionHeader, SplitRow } from './components/Section';
+export { Section, SectionHeader } from './components/Section';
 export { SegmentedControl } from './components/SegmentedControl';
 export { Sheet } from './components/Sheet';
 export { CardSkeleton, RowsSkeleton } from './components/Skeletons';
+export { Spinner } from './components/Spinner';
+export { SplitRow } from './components/SplitRow';
 export { Text } from './components/Text';
 export { DialogsProvider } from './dialogs/DialogsProvider';
 export { type Deletion, type MenuItem, useDialogs } from './dialogs/useDialogs';
-export { listOptions, type Option, type Presentation } from './options';
+export {
+  ALL_OPTION,
+  listOptions,
+  type Option,
+  type Presentation,
+} from './options';
 export { type Tone, TONES, useColors, useIsDarkMode } from './theme';
 export { type Action, useAction } from './useAction';
 export { useAnnouncement } from './useAnnouncement';

@@ -6,6 +6,9 @@ export interface Option<Value extends string = string> {
   label: string;
 }
 
+/** The first option of a filter. */
+export const ALL_OPTION: Option<'all'> = { value: 'all', label: 'All' };
+
 /** How one value of an enumeration is shown. */
 export interface Presentation {
   label: string;

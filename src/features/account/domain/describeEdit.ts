@@ -55,6 +55,7 @@ const FIELDS: Record<
   date: ['Date', formatDate],
   vendor: ['Vendor'],
   description: ['Description'],
+  inspectionDate: ['Inspection date', formatDate],
   trade: ['Who to call'],
   location: ['Location'],
   costLow: ['Cost, low', formatMoney],

@@ -2,6 +2,7 @@ import { formatCount } from '../../../shared/format/text';
 import { useEdits, useSession } from '../../../shared/sync';
 import { useAction, useDialogs } from '../../../shared/ui';
 import { useAuthenticator } from '../../auth';
+import { useReportUploads } from '../../reports';
 
 interface AccountActions {
   requestSignOut(): void;
@@ -11,13 +12,13 @@ interface AccountActions {
 export function useAccountActions(): AccountActions {
   const authenticator = useAuthenticator();
   const session = useSession();
-  const editCount = useEdits().length;
+  const unsentCount = useEdits().length + useReportUploads().length;
   const { showConfirmation, confirmDeletion } = useDialogs();
   const signOut = useAction(() => authenticator.signOut(session));
 
   function confirmSignOut(): void {
     showConfirmation({
-      title: `Sign out with ${formatCount(editCount, 'unsent change')}?`,
+      title: `Sign out with ${formatCount(unsentCount, 'unsent change')}?`,
       message:
         'Unsent changes stay on this phone, and sync when you sign in here again.',
       confirmLabel: 'Sign out anyway',
@@ -27,7 +28,7 @@ export function useAccountActions(): AccountActions {
   }
 
   return {
-    requestSignOut: editCount > 0 ? confirmSignOut : signOut.run,
+    requestSignOut: unsentCount > 0 ? confirmSignOut : signOut.run,
     requestDeletion: () =>
       confirmDeletion({
         noun: 'account',

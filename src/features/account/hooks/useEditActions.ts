@@ -36,6 +36,11 @@ function findFormOpener(
         findById(rows.documents, rowId) &&
         (() => navigate('DocumentForm', { documentId: rowId }))
       );
+    case 'reports':
+      return (
+        findById(rows.reports, rowId) &&
+        (() => navigate('ReportDate', { reportId: rowId }))
+      );
     case 'expenses': {
       const expense = findById(rows.expenses, rowId);
       return (

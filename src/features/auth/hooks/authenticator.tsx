@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { createRequiredContext } from '../../../shared/createRequiredContext';
 import { useServices } from '../../../shared/services';
-import { Authenticator, type AuthState } from '../domain/Authenticator';
+import { Authenticator, type AuthState } from '../services/Authenticator';
 
 const [AuthenticatorContext, useAuthenticator] =
   createRequiredContext<Authenticator>('AuthenticatorContext');

@@ -9,6 +9,7 @@ import { formatCount } from '../../../shared/format/text';
 import { RefreshableContent, RefreshableList } from '../../../shared/layout';
 import { useRows } from '../../../shared/sync';
 import {
+  ALL_OPTION,
   Button,
   EmptyState,
   FilterChips,
@@ -21,10 +22,7 @@ import { useAddDocument } from '../hooks/useAddDocument';
 import { useDocumentMenu } from '../hooks/useDocumentMenu';
 import { DocumentRow } from './DocumentRow';
 
-const FILTER_OPTIONS = [
-  { value: 'all', label: 'All' } as const,
-  ...DOCUMENT_TYPE_OPTIONS,
-];
+const FILTER_OPTIONS = [ALL_OPTION, ...DOCUMENT_TYPE_OPTIONS];
 
 export function DocumentsTab({ homeId }: { homeId: string }): ReactElement {
   const { documents, projects } = useRows();

@@ -25,7 +25,7 @@ export function validateFileSize(file: LocalFile): void {
   }
 }
 
-/** Names that a camera or a picker makes up, such as `IMG_0412` or a UUID. */
+/** Names that a camera or a picker generates, such as `IMG_0412` or a UUID. */
 const GENERATED_NAME =
   /^(?:(?:img|pxl|dsc|image)?[\d_-]*|.*[\da-f]{8}-[\da-f]{4}-.*)$/i;
 

@@ -37,7 +37,7 @@ export function useDocumentMenu(
     await services.shareFile({ uri, name, mimeType });
   }
 
-  function confirmDelete(document: Document): void {
+  function confirmDocumentDeletion(document: Document): void {
     confirmDeletion({
       noun: 'document',
       consequence: describeDeletion(document, rows),
@@ -59,7 +59,7 @@ export function useDocumentMenu(
         label: 'Delete document',
         icon: Trash,
         tone: 'destructive',
-        onSelect: () => confirmDelete(document),
+        onSelect: () => confirmDocumentDeletion(document),
       },
     ]);
   };

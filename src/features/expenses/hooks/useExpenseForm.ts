@@ -1,4 +1,5 @@
 import type { Expense, Project } from '../../../shared/api/types';
+import { findById } from '../../../shared/collections';
 import { getToday } from '../../../shared/format/dates';
 import {
   type FormModel,
@@ -7,7 +8,7 @@ import {
 } from '../../../shared/forms';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import type { LocalFile } from '../../../shared/services';
-import { useSession } from '../../../shared/sync';
+import { useRows, useSession } from '../../../shared/sync';
 import { useDialogs } from '../../../shared/ui';
 import { useQueueUpload } from '../../documents';
 import {
@@ -23,6 +24,7 @@ export function useExpenseForm(
 ): FormModel<ExpenseFormValues> {
   const navigation = useStackNavigation();
   const { writer } = useSession();
+  const { documents } = useRows();
   const { showToast } = useDialogs();
   const { draft, saveChanges } = useRowDraft('expenses', expense);
   const queueUpload = useQueueUpload();
@@ -30,7 +32,8 @@ export function useExpenseForm(
   // A receipt is linked by a later edit, so that a refused or deleted file
   // never causes the expense to be rejected.
   async function saveExpense(values: ExpenseFormValues): Promise<Expense> {
-    const { documentId, ...fields } = parseExpenseForm(values);
+    const { documentId: chosenId, ...fields } = parseExpenseForm(values);
+    const documentId = findById(documents, chosenId)?.id ?? null;
     if (expense) {
       await saveChanges(fields);
       await saveChanges({ documentId });

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import type { Project } from '../../../shared/api/types';
-import { findById } from '../../../shared/collections';
+import { findById, isMissing } from '../../../shared/collections';
 import { formatMoney } from '../../../shared/format/money';
 import {
   DateField,
@@ -13,6 +13,7 @@ import {
 import { DeletedState } from '../../../shared/layout';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useRows, useSession } from '../../../shared/sync';
+import { Text } from '../../../shared/ui';
 import { ReceiptField } from '../components/ReceiptField';
 import { useExpenseForm } from '../hooks/useExpenseForm';
 
@@ -23,11 +24,20 @@ interface ExpenseFormProps {
 
 function ExpenseForm({ project, expenseId }: ExpenseFormProps): ReactElement {
   const { writer } = useSession();
-  const expense = findById(useRows().expenses, expenseId);
+  const { expenses, projects } = useRows();
+  const expense = findById(expenses, expenseId);
   const form = useExpenseForm(project, expense);
 
   return (
-    <FormScreen form={form} isRowDeleted={expenseId !== undefined && !expense}>
+    <FormScreen
+      form={form}
+      isRowDeleted={
+        isMissing(projects, project.id) || isMissing(expenses, expenseId)
+      }
+    >
+      <Text tone="neutral" numberOfLines={2}>
+        For {project.title}
+      </Text>
       <RejectionNotice resource="expenses" rowId={expenseId} />
       <MoneyField
         form={form}
@@ -54,6 +64,7 @@ function ExpenseForm({ project, expenseId }: ExpenseFormProps): ReactElement {
       <ReceiptField form={form} homeId={project.homeId} />
       {expense && (
         <DeleteButton
+          form={form}
           noun="expense"
           consequence={`${formatMoney(expense.amount)} comes off this project's spend. A receipt stays in Documents.`}
           onDelete={() => writer.deleteRow('expenses', expense)}
@@ -66,7 +77,9 @@ function ExpenseForm({ project, expenseId }: ExpenseFormProps): ReactElement {
 export function ExpenseFormScreen({
   route,
 }: ScreenProps<'ExpenseForm'>): ReactElement {
-  const project = findById(useRows().projects, route.params.projectId);
+  const { projects } = useRows();
+  // Read once, so that the form keeps its text if the project is deleted.
+  const [project] = useState(() => findById(projects, route.params.projectId));
   return project ? (
     <ExpenseForm project={project} expenseId={route.params.expenseId} />
   ) : (

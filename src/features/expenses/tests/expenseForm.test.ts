@@ -29,7 +29,7 @@ test('blank text becomes null', () => {
 test.each([
   ['', 'Enter the amount.'],
   ['0.40', 'Enter at least $1.'],
-  ['-20', 'Enter dollars like 1,200 or 5.99.'],
+  ['-20', "An amount can't be negative."],
 ])('the amount %p is refused with %p', (amount, message) => {
   expect(() => submitForm({ amount })).toThrow(message);
 });

@@ -177,3 +177,15 @@ describe('a receipt', () => {
     expect(screen.queryByRole('img', { name: 'Has a receipt' })).toBeNull();
   });
 });
+
+test('a form keeps its text when another device deletes the project', async () => {
+  const { server, device } = await openProjectDetail();
+  await enterAmount('350');
+  await device.goOffline();
+
+  server.store.deleteRow('projects', 'project-1');
+  await device.goOnline();
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('$350');
+  expect(getButton('Save')).toBeDisabled();
+});

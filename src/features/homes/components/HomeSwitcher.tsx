@@ -50,6 +50,7 @@ export function HomeSwitcher({ home }: { home: Home }): ReactElement {
           : NEEDS_CONNECTION,
         icon: FolderDown,
         tone: 'neutral',
+        isDisabled: !isOnline,
         onSelect: homeExport.run,
       },
     ]);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { findById } from '../../../shared/collections';
+import { findById, isMissing } from '../../../shared/collections';
 import {
   DeleteButton,
   FormScreen,
@@ -16,7 +16,8 @@ export function HomeFormScreen({
 }: ScreenProps<'HomeForm'>): ReactElement {
   const { homeId } = route.params;
   const { writer } = useSession();
-  const home = findById(useRows().homes, homeId);
+  const { homes } = useRows();
+  const home = findById(homes, homeId);
   const form = useHomeForm(home, () =>
     navigation.popTo('Tabs', {
       screen: 'Home',
@@ -25,11 +26,12 @@ export function HomeFormScreen({
   );
 
   return (
-    <FormScreen form={form} isRowDeleted={homeId !== undefined && !home}>
+    <FormScreen form={form} isRowDeleted={isMissing(homes, homeId)}>
       <RejectionNotice resource="homes" rowId={homeId} />
       <HomeFields form={form} />
       {home && (
         <DeleteButton
+          form={form}
           noun="home"
           consequence={`The projects, expenses, findings, documents and value history of ${home.nickname} go with it. This can't be undone.`}
           onDelete={() => writer.deleteRow('homes', home)}

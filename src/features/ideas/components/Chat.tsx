@@ -21,12 +21,21 @@ const REPLY_TOP_INSET = 64;
 interface ChatProps {
   conversationId: string;
   homeId: string;
+  draft: string;
+  onChangeDraft(draft: string): void;
+  onStartNewIdea(): void;
 }
 
-export function Chat({ conversationId, homeId }: ChatProps): ReactElement {
+export function Chat({
+  conversationId,
+  homeId,
+  draft,
+  onChangeDraft,
+  onStartNewIdea,
+}: ChatProps): ReactElement {
   const isOnline = useIsOnline();
   const scrollView = useRef<ScrollView>(null);
-  const [draft, setDraft] = useState('');
+
   const [chosenIndex, setChosenIndex] = useState(0);
   const chat = useIdeaChat(conversationId, homeId);
   const { conversation, unsentText, sendMessage } = chat;
@@ -46,7 +55,7 @@ export function Chat({ conversationId, homeId }: ChatProps): ReactElement {
 
   useAnnouncement(chat.errorMessage ?? messages.at(-1)?.text);
   useDiscardGuard(
-    (draft !== '' || chat.errorMessage !== undefined) && !save.isRunning,
+    (draft !== '' || unsentText !== undefined) && !save.isRunning,
   );
 
   const footer = (
@@ -58,7 +67,7 @@ export function Chat({ conversationId, homeId }: ChatProps): ReactElement {
           messages.length > 0 ? 'Ask or add a detail' : 'Describe your idea'
         }
         canSend={isOnline && !chat.isWaiting}
-        onChangeText={setDraft}
+        onChangeText={onChangeDraft}
         onSend={sendMessage}
       />
     </>
@@ -105,6 +114,12 @@ export function Chat({ conversationId, homeId }: ChatProps): ReactElement {
                   {...saveButtonProps}
                 />
               )}
+              <Button
+                label="Start a new idea"
+                variant="link"
+                onPress={onStartNewIdea}
+                className="-mt-2"
+              />
             </>
           )}
         </View>

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
@@ -41,7 +42,13 @@ export function Composer({
         maxLength={LIMITS.messageLength}
         returnKeyType="send"
         submitBehavior="submit"
-        className="min-h-11 min-w-0 flex-1 rounded-3xl border border-border px-4 py-2.5 text-[16px] text-foreground"
+        multiline
+        // The preview ignores `submitBehavior`, and sends on Enter only with this.
+        blurOnSubmit
+        className={clsx(
+          'min-w-0 flex-1 rounded-3xl border border-border px-4 py-2.5 text-[16px] text-foreground',
+          text === '' ? 'h-11' : 'max-h-32 min-h-11',
+        )}
       />
       <IconButton
         label="Send"

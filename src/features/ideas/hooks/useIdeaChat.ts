@@ -56,13 +56,22 @@ export function useIdeaChat(conversationId: string, homeId: string): IdeaChat {
   });
 
   const unsentMessage = outgoing?.index === messageCount ? outgoing : undefined;
+
+  /** Includes the text of a failed message, which would otherwise be lost. */
+  function sendMessage(text: string): void {
+    mutate({
+      idempotencyKey: createUuid(),
+      index: messageCount,
+      text: unsentMessage ? `${unsentMessage.text}\n${text}` : text,
+    });
+  }
+
   return {
     conversation,
     unsentText: unsentMessage?.text,
     errorMessage: unsentMessage && error ? getErrorMessage(error) : undefined,
     isWaiting: unsentMessage !== undefined && isPending,
-    sendMessage: text =>
-      mutate({ idempotencyKey: createUuid(), index: messageCount, text }),
+    sendMessage,
     retryMessage: () => unsentMessage && mutate(unsentMessage),
   };
 }

@@ -30,6 +30,7 @@ function ExploreIdea({ homeId }: { homeId: string }): ReactElement {
   const [conversationId, setConversationId] = useState(
     () => unsavedIdeas[0]?.id ?? createUuid(),
   );
+  const [draft, setDraft] = useState('');
   const currentIdea = findById(unsavedIdeas, conversationId);
   const startNewIdea = (): void => setConversationId(createUuid());
 
@@ -66,6 +67,9 @@ function ExploreIdea({ homeId }: { homeId: string }): ReactElement {
       <Chat
         key={conversationId}
         conversationId={conversationId}
+        draft={draft}
+        onChangeDraft={setDraft}
+        onStartNewIdea={startNewIdea}
         homeId={homeId}
       />
     </>

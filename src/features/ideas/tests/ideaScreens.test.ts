@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { createConversation, createProject, pressBack } from '../../../../test';
+import {
+  createConversation,
+  createProject,
+  INTERNAL_ERROR,
+  pressBack,
+} from '../../../../test';
 import {
   DISCLAIMER,
   fillField,
@@ -146,4 +151,16 @@ test("a project's conversation opens offline", async () => {
   await pressButton('Open the conversation');
 
   expect(listBubbles()).toEqual(['A garden shed', 'How large?']);
+});
+
+test('the next message includes the text of a failed one', async () => {
+  const { server } = await openChat();
+  server.injectFault(MESSAGES_ROUTE, INTERNAL_ERROR);
+  await sendMessage();
+  server.delayResponse(MESSAGES_ROUTE);
+
+  await fillField('Message', 'with a window');
+  await pressButton('Send');
+
+  expect(screen.getByText('A garden shed with a window')).toBeVisible();
 });

@@ -1,11 +1,12 @@
+import { clsx } from 'clsx';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import type { Project, ProjectStatus } from '../../../shared/api/types';
 import { getToday } from '../../../shared/format/dates';
 import { formatMoney } from '../../../shared/format/money';
 import { useSession } from '../../../shared/sync';
-import { Badge, useDialogs } from '../../../shared/ui';
+import { Icon, Text, TONES, useDialogs } from '../../../shared/ui';
 import { STATUS_OPTIONS, STATUSES } from '../domain/status';
 
 export function StatusSelector({
@@ -54,7 +55,17 @@ export function StatusSelector({
       onPress={showStatusMenu}
       className="min-h-11 justify-center active:opacity-60"
     >
-      <Badge label={label} tone={tone} trailingIcon={ChevronDown} />
+      <View
+        className={clsx(
+          'min-h-9 flex-row items-center gap-1.5 rounded-full px-3.5',
+          TONES[tone].tint,
+        )}
+      >
+        <Text variant="label" tone={tone}>
+          {label}
+        </Text>
+        <Icon icon={ChevronDown} tone={tone} size={16} />
+      </View>
     </Pressable>
   );
 }

@@ -6,7 +6,7 @@ import {
   useRowDraft,
 } from '../../../shared/forms';
 import { useStackNavigation } from '../../../shared/navigation/routes';
-import { useSession } from '../../../shared/sync';
+import { useRows, useSession } from '../../../shared/sync';
 import { useSelectedHome } from '../../homes';
 import {
   getProjectFormValues,
@@ -15,11 +15,15 @@ import {
   projectSchema,
 } from '../domain/projectForm';
 
+const FINAL_COST_DESCRIPTION = 'What it cost';
+
 export function useProjectForm(
   project: Project | undefined,
+  template?: Partial<Project>,
 ): FormModel<ProjectFormValues> {
   const navigation = useStackNavigation();
   const { writer } = useSession();
+  const { expenses } = useRows();
   const { home } = useSelectedHome();
   const { draft, saveChanges } = useRowDraft('projects', project);
 
@@ -37,21 +41,39 @@ export function useProjectForm(
         projectId,
         amount,
         date: completedAt,
-        description: 'What it cost',
+        description: FINAL_COST_DESCRIPTION,
         vendor: null,
       });
     }
-    navigation.replace('ProjectDetail', { projectId });
+    navigation.replace('ProjectDetail', { projectId, isJustEntered: true });
   }
 
   async function updateProject(values: ProjectFormValues): Promise<void> {
     await saveChanges(parseProjectForm(values));
+    // The expense that was entered with the project follows its date.
+    const finalCost = expenses.find(
+      expense =>
+        expense.projectId === project?.id &&
+        expense.date === project.completedAt &&
+        expense.description === FINAL_COST_DESCRIPTION,
+    );
+    if (
+      finalCost &&
+      values.completedAt !== draft?.completedAt &&
+      values.status === 'complete'
+    ) {
+      await writer.updateRow('expenses', finalCost, {
+        date: values.completedAt,
+      });
+    }
     navigation.goBack();
   }
 
   return useFormModel({
     schema: projectSchema,
-    defaultValues: getProjectFormValues(draft ?? { homeId: home?.id }),
+    defaultValues: getProjectFormValues(
+      draft ?? template ?? { homeId: home?.id },
+    ),
     onSubmit: project ? updateProject : createProject,
   });
 }

@@ -11,7 +11,7 @@ export function useProjectMenu(project: Project): () => void {
   const { writer } = useSession();
   const { showMenu, confirmDeletion } = useDialogs();
 
-  function confirmDelete(): void {
+  function confirmProjectDeletion(): void {
     confirmDeletion({
       noun: 'project',
       consequence:
@@ -35,7 +35,7 @@ export function useProjectMenu(project: Project): () => void {
         label: 'Delete project',
         icon: Trash,
         tone: 'destructive',
-        onSelect: confirmDelete,
+        onSelect: confirmProjectDeletion,
       },
     ]);
 }

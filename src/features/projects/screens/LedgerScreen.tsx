@@ -8,16 +8,18 @@ import {
   useStackNavigation,
 } from '../../../shared/navigation/routes';
 import { useRows } from '../../../shared/sync';
-import { CardSkeleton, FilterChips, IconButton } from '../../../shared/ui';
+import {
+  ALL_OPTION,
+  CardSkeleton,
+  FilterChips,
+  IconButton,
+} from '../../../shared/ui';
 import { LedgerList } from '../components/LedgerList';
 import { sumSpend } from '../domain/budget';
 import { STATUS_OPTIONS } from '../domain/status';
 import { useLedger } from '../hooks/useLedger';
 
-const FILTER_OPTIONS = [
-  { value: 'all', label: 'All' } as const,
-  ...STATUS_OPTIONS,
-];
+const FILTER_OPTIONS = [ALL_OPTION, ...STATUS_OPTIONS];
 
 const SKELETON = Array.from({ length: 4 }, (_, index) => (
   <CardSkeleton key={index} />

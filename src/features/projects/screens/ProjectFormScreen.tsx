@@ -10,7 +10,7 @@ import {
   SelectField,
   TextField,
 } from '../../../shared/forms';
-import { DeletedState } from '../../../shared/layout';
+
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useRows } from '../../../shared/sync';
 import { Disclaimer } from '../../../shared/ui';
@@ -25,15 +25,12 @@ export function ProjectFormScreen({
 }: ScreenProps<'ProjectForm'>): ReactElement {
   const { projectId } = route.params;
   const project = findById(useRows().projects, projectId);
-  const form = useProjectForm(project);
+  const form = useProjectForm(project, route.params.template);
   const isNew = projectId === undefined;
   const isComplete = form.watch('status') === 'complete';
 
-  if (!isNew && !project) {
-    return <DeletedState noun="project" />;
-  }
   return (
-    <FormScreen form={form}>
+    <FormScreen form={form} isRowDeleted={!isNew && !project}>
       <RejectionNotice resource="projects" rowId={projectId} />
       <TextField
         form={form}

@@ -1,5 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Finding } from '../../../shared/api/types';
 import { RefreshableList } from '../../../shared/layout';
@@ -12,31 +12,8 @@ import {
 } from '../../../shared/ui';
 import { isHighPriority } from '../../projects';
 import { groupByTrade } from '../domain/findingGroups';
+import type { FindingSelection } from '../hooks/useFindingSelection';
 import { FindingSummary } from './FindingRow';
-
-export interface FindingSelection {
-  findings: Finding[];
-  selectedFindings: Finding[];
-  selectFindings(findings: Finding[]): void;
-}
-
-function collectIds(findings: Finding[]): Set<string> {
-  return new Set(findings.map(finding => finding.id));
-}
-
-export function useFindingSelection(
-  findings: Finding[],
-  initialSelection: Finding[],
-): FindingSelection {
-  const [selectedIds, setSelectedIds] = useState(() =>
-    collectIds(initialSelection),
-  );
-  return {
-    findings,
-    selectedFindings: findings.filter(finding => selectedIds.has(finding.id)),
-    selectFindings: selection => setSelectedIds(collectIds(selection)),
-  };
-}
 
 function PresetChips({
   findings,

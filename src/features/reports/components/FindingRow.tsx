@@ -34,6 +34,14 @@ export function FindingSummary({
         <Text variant="detail" isAmount>
           {formatMoneyRange(finding.costLow, finding.costHigh)}
         </Text>
+        <Text
+          variant="detail"
+          tone="neutral"
+          numberOfLines={1}
+          className="flex-1"
+        >
+          {finding.location}
+        </Text>
         {finding.projectId !== null && <Badge label="Tracked" tone="success" />}
         {finding.isDismissed && <Badge label="Dismissed" tone="neutral" />}
       </SplitRow>

@@ -8,6 +8,7 @@ import { useRows } from '../../../shared/sync';
 import { Notice } from '../../../shared/ui';
 import { formatTotalCost } from '../domain/findings';
 import { useOpenHighPriorityFindings } from '../hooks/useFindings';
+import { useHomeReports } from '../hooks/useHomeReports';
 
 export function HighPriorityNotice({
   homeId,
@@ -16,6 +17,7 @@ export function HighPriorityNotice({
 }): ReactElement {
   const navigation = useStackNavigation();
   const findings = useOpenHighPriorityFindings(homeId);
+  const { selectedEntry } = useHomeReports(homeId);
   const hasReadyReport = useRows().reports.some(
     report => report.homeId === homeId && report.state === 'ready',
   );
@@ -31,7 +33,11 @@ export function HighPriorityNotice({
         tone="primary"
         icon={FileSearch}
         title="No findings yet"
-        message="Import your inspection report to see what to fix first."
+        message={
+          selectedEntry
+            ? "Your report's import hasn't finished."
+            : 'Import your inspection report to see what to fix first.'
+        }
         onPress={openReportTab}
       />
     );

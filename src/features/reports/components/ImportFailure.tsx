@@ -4,9 +4,10 @@ import type { Report } from '../../../shared/api/types';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { useSession } from '../../../shared/sync';
 import { Button, ErrorState, useAction, useDialogs } from '../../../shared/ui';
-import type { ReportUpload } from '../domain/ReportImporter';
+import { isPdf } from '../../documents';
 import { useImporter } from '../hooks/importer';
 import { useReportActions } from '../hooks/useReportActions';
+import type { ReportUpload } from '../services/ReportImporter';
 
 export function UploadFailure({
   upload,
@@ -19,7 +20,7 @@ export function UploadFailure({
   const importer = useImporter();
   const { confirmDeletion } = useDialogs();
 
-  function confirmDelete(): void {
+  function confirmImportDeletion(): void {
     confirmDeletion({
       noun: 'import',
       consequence:
@@ -28,25 +29,36 @@ export function UploadFailure({
     });
   }
 
+  function chooseAnotherFile(): void {
+    void importer.removeUpload(upload.id);
+    navigation.navigate('ImportReport');
+  }
+
   return (
     <ErrorState
       title="Import failed"
       message={message}
       onRetry={() => importer.runUpload(upload)}
     >
+      {upload.files.some(isPdf) && (
+        <Button
+          label="Choose another file"
+          variant="link"
+          onPress={chooseAnotherFile}
+        />
+      )}
       <Button
-        label="Choose another file"
+        label="Delete import"
         variant="link"
-        onPress={() => navigation.navigate('ImportReport')}
+        onPress={confirmImportDeletion}
       />
-      <Button label="Delete import" variant="link" onPress={confirmDelete} />
     </ErrorState>
   );
 }
 
 export function ParseFailure({ report }: { report: Report }): ReactElement {
   const { api, rowCache } = useSession();
-  const { confirmDelete } = useReportActions(report);
+  const { confirmReportDeletion } = useReportActions(report);
   const retry = useAction(async () => {
     const response = await api.post<Report>(`/reports/${report.id}/retry`);
     await rowCache.storeRow('reports', response.data);
@@ -59,7 +71,11 @@ export function ParseFailure({ report }: { report: Report }): ReactElement {
       onRetry={retry.run}
       isRetrying={retry.isRunning}
     >
-      <Button label="Delete report" variant="link" onPress={confirmDelete} />
+      <Button
+        label="Delete report"
+        variant="link"
+        onPress={confirmReportDeletion}
+      />
     </ErrorState>
   );
 }

@@ -16,8 +16,8 @@ import {
   Spinner,
   Text,
 } from '../../../shared/ui';
-import type { ReportUpload } from '../domain/ReportImporter';
 import { useReportProgress } from '../hooks/useReportProgress';
+import type { ReportUpload } from '../services/ReportImporter';
 
 const STEPS = [
   { state: 'uploading', label: 'Uploading' },

@@ -4,11 +4,11 @@ import type { Report } from '../../../shared/api/types';
 import { formatCount } from '../../../shared/format/text';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { Notice } from '../../../shared/ui';
-import { useRestatedFindings } from '../hooks/useFindings';
+import { useDuplicateFindings } from '../hooks/useFindings';
 
 export function ReportNotices({ report }: { report: Report }): ReactElement {
   const navigation = useStackNavigation();
-  const restatedFindings = useRestatedFindings(report);
+  const duplicateFindings = useDuplicateFindings(report.id);
   const { documentId, unreadablePages } = report;
 
   return (
@@ -26,12 +26,12 @@ export function ReportNotices({ report }: { report: Report }): ReactElement {
           }
         />
       )}
-      {restatedFindings.length > 0 && (
+      {duplicateFindings.length > 0 && (
         <Notice
           tone="primary"
           icon={CopyCheck}
-          title={`Repeats ${formatCount(restatedFindings.length, 'older finding')}`}
-          message="Dismiss the older ones so that nothing counts twice."
+          title={`Repeats ${formatCount(duplicateFindings.length, 'older finding')}`}
+          message="Dismiss the copies so that nothing counts twice."
           onPress={() =>
             navigation.navigate('RestatedFindings', { reportId: report.id })
           }

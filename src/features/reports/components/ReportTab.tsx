@@ -5,8 +5,8 @@ import { NeedsConnection, RefreshableContent } from '../../../shared/layout';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { useIsOnline } from '../../../shared/sync';
 import { Button, EmptyState } from '../../../shared/ui';
-import type { ReportUpload } from '../domain/ReportImporter';
 import { useHomeReports } from '../hooks/useHomeReports';
+import type { ReportUpload } from '../services/ReportImporter';
 import { ParseFailure, UploadFailure } from './ImportFailure';
 import { ParseProgress, UploadProgress } from './ImportProgress';
 import { ReportFindings } from './ReportFindings';
@@ -51,19 +51,24 @@ function UnfinishedImport({
 }
 
 export function ReportTab({ homeId }: { homeId: string }): ReactElement {
-  const { selected, hasSeveral, showReportList } = useHomeReports(homeId);
+  const { selectedEntry, hasMultipleReports, showReportList } =
+    useHomeReports(homeId);
 
-  if (selected && 'state' in selected && selected.state === 'ready') {
-    return <ReportFindings key={selected.id} report={selected} />;
+  if (
+    selectedEntry &&
+    'state' in selectedEntry &&
+    selectedEntry.state === 'ready'
+  ) {
+    return <ReportFindings key={selectedEntry.id} report={selectedEntry} />;
   }
   return (
     <RefreshableContent>
-      {selected ? (
-        <UnfinishedImport key={selected.id} entry={selected} />
+      {selectedEntry ? (
+        <UnfinishedImport key={selectedEntry.id} entry={selectedEntry} />
       ) : (
         <NoReports />
       )}
-      {hasSeveral && (
+      {hasMultipleReports && (
         <Button
           label="Show all reports"
           variant="secondary"

@@ -1,5 +1,5 @@
-import type { Finding, Project } from '../../../shared/api/types';
-import { sumBy } from '../../../shared/collections';
+import type { Finding, Project, Schemas } from '../../../shared/api/types';
+import { findById, sumBy } from '../../../shared/collections';
 import { formatMoneyRange } from '../../../shared/format/money';
 import { comparePriority } from '../../projects';
 
@@ -37,4 +37,23 @@ export function formatTotalCost(findings: readonly Finding[]): string {
 
 export function isAddedByOwner(finding: Finding): boolean {
   return finding.evidenceQuote === '';
+}
+
+/**
+ * Returns the copy to dismiss of each defect that is open in two reports: the
+ * older one, unless only that one has a project.
+ */
+export function listDuplicateFindings(
+  openFindings: readonly Finding[],
+  restatements: readonly Schemas['RestatedFindingRead'][],
+): Finding[] {
+  const duplicates = restatements.map(({ findingId, olderFindingId }) => {
+    const newer = findById(openFindings, findingId);
+    const older = findById(openFindings, olderFindingId);
+    if (!newer || !older) {
+      return undefined;
+    }
+    return older.projectId !== null && newer.projectId === null ? newer : older;
+  });
+  return openFindings.filter(finding => duplicates.includes(finding));
 }

@@ -25,7 +25,7 @@ function createPendingProject(finding: Finding): Partial<Project> {
   };
 }
 
-interface FindingActions {
+export interface FindingActions {
   addToLedger: Action;
   restore: Action;
   showFindingMenu(): void;
@@ -53,7 +53,7 @@ export function useFindingActions(finding: Finding): FindingActions {
     writer.updateRow('findings', finding, { isDismissed });
   const restore = useAction(() => setDismissed(false));
 
-  function confirmDelete(): void {
+  function confirmFindingDeletion(): void {
     confirmDeletion({
       noun: 'finding',
       consequence: 'A project made from it stays in your ledger.',
@@ -88,7 +88,7 @@ export function useFindingActions(finding: Finding): FindingActions {
         label: 'Delete finding',
         icon: Trash,
         tone: 'destructive',
-        onSelect: confirmDelete,
+        onSelect: confirmFindingDeletion,
       },
     ]);
   }

@@ -1,10 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { queryKeys } from '../../../shared/api/queryKeys';
-import type { Finding, Report, Schemas } from '../../../shared/api/types';
+import type { Finding, Schemas } from '../../../shared/api/types';
+import { findById } from '../../../shared/collections';
 import { useIsOnline, useRows, useSession } from '../../../shared/sync';
 import { isHighPriority } from '../../projects';
-import { type FindingsByState, partitionFindings } from '../domain/findings';
+import {
+  type FindingsByState,
+  listDuplicateFindings,
+  partitionFindings,
+} from '../domain/findings';
 
 export function useReportFindings(reportId: string): FindingsByState {
   const { findings, projects } = useRows();
@@ -33,29 +38,31 @@ export function useOpenHighPriorityFindings(homeId: string): Finding[] {
   );
 }
 
-/** Lists the open findings of the home's older reports that `report` restates. */
-export function useRestatedFindings(report: Report): Finding[] {
+/** Lists the redundant copies of the findings that a report restates. */
+export function useDuplicateFindings(reportId: string): Finding[] {
   const { api } = useSession();
   const { findings, projects, reports } = useRows();
   const isOnline = useIsOnline();
-  const readyReportIds = reports
-    .filter(other => other.homeId === report.homeId && other.state === 'ready')
-    .map(other => other.id);
+  const homeId = findById(reports, reportId)?.homeId;
+  const readyReports = reports.filter(
+    report => report.homeId === homeId && report.state === 'ready',
+  );
 
-  const { data: matches = [] } = useQuery({
-    queryKey: queryKeys.restatedFindings(report.id, readyReportIds),
+  const { data: restatements } = useQuery({
+    queryKey: queryKeys.restatedFindings(reportId, readyReports),
     queryFn: async () =>
       (
         await api.get<Schemas['RestatedFindingRead'][]>(
-          `/reports/${report.id}/restated-findings`,
+          `/reports/${reportId}/restated-findings`,
         )
       ).data,
-    enabled: isOnline && readyReportIds.length > 1,
+    enabled: isOnline && readyReports.length > 1,
   });
 
-  const olderFindingIds = new Set(matches.map(match => match.olderFindingId));
-  return partitionFindings(
-    findings.filter(finding => olderFindingIds.has(finding.id)),
-    projects,
-  ).open;
+  return restatements
+    ? listDuplicateFindings(
+        partitionFindings(findings, projects).open,
+        restatements,
+      )
+    : [];
 }

@@ -7,13 +7,13 @@ import { compareNewestFirst, formatDate } from '../../../shared/format/dates';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { useRows } from '../../../shared/sync';
 import { useDialogs } from '../../../shared/ui';
-import type { ReportUpload } from '../domain/ReportImporter';
+import type { ReportUpload } from '../services/ReportImporter';
 import { useImporter } from './importer';
 
 interface HomeReports {
   /** The one that the user chose or last imported, else the newest. */
-  selected: Report | ReportUpload | undefined;
-  hasSeveral: boolean;
+  selectedEntry: Report | ReportUpload | undefined;
+  hasMultipleReports: boolean;
   showReportList(): void;
 }
 
@@ -29,7 +29,7 @@ export function useHomeReports(homeId: string): HomeReports {
     .sort((left, right) =>
       compareNewestFirst(left.inspectionDate, right.inspectionDate),
     );
-  const selected = findById(entries, selectedId) ?? entries[0];
+  const selectedEntry = findById(entries, selectedId) ?? entries[0];
 
   function showReportList(): void {
     showMenu('Reports', [
@@ -40,7 +40,7 @@ export function useHomeReports(homeId: string): HomeReports {
             ? entry.name
             : findById(documents, entry.documentId)?.name,
         icon: FileSearch,
-        isSelected: entry === selected,
+        isSelected: entry === selectedEntry,
         onSelect: () => importer.selectReport(entry.id),
       })),
       {
@@ -52,5 +52,9 @@ export function useHomeReports(homeId: string): HomeReports {
     ]);
   }
 
-  return { selected, hasSeveral: entries.length > 1, showReportList };
+  return {
+    selectedEntry,
+    hasMultipleReports: entries.length > 1,
+    showReportList,
+  };
 }

@@ -1,3 +1,4 @@
+import Calendar from 'lucide-react-native/icons/calendar';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
@@ -10,7 +11,7 @@ import { useDialogs } from '../../../shared/ui';
 interface ReportActions {
   openDocument(): void;
   addFinding(): void;
-  confirmDelete(): void;
+  confirmReportDeletion(): void;
   showReportMenu(): void;
 }
 
@@ -25,7 +26,7 @@ export function useReportActions(report: Report): ReportActions {
   const addFinding = (): void =>
     navigation.navigate('FindingForm', { reportId });
 
-  function confirmDelete(): void {
+  function confirmReportDeletion(): void {
     confirmDeletion({
       noun: 'report',
       consequence:
@@ -44,13 +45,18 @@ export function useReportActions(report: Report): ReportActions {
         onSelect: () => navigation.navigate('MarkFixed', { reportId }),
       },
       {
+        label: 'Change inspection date',
+        icon: Calendar,
+        onSelect: () => navigation.navigate('ReportDate', { reportId }),
+      },
+      {
         label: 'Delete report',
         icon: Trash,
         tone: 'destructive',
-        onSelect: confirmDelete,
+        onSelect: confirmReportDeletion,
       },
     ]);
   }
 
-  return { openDocument, addFinding, confirmDelete, showReportMenu };
+  return { openDocument, addFinding, confirmReportDeletion, showReportMenu };
 }

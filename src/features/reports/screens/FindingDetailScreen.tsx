@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Finding } from '../../../shared/api/types';
 import { findById } from '../../../shared/collections';
+import { formatDate } from '../../../shared/format/dates';
 import { formatMoneyRange } from '../../../shared/format/money';
 import {
   DeletedState,
@@ -32,15 +33,21 @@ import {
 import { PRIORITIES } from '../../projects';
 import { EvidenceSection } from '../components/EvidenceSection';
 import { isAddedByOwner } from '../domain/findings';
-import { useFindingActions } from '../hooks/useFindingActions';
+import {
+  type FindingActions,
+  useFindingActions,
+} from '../hooks/useFindingActions';
 
 interface FindingProps {
   finding: Finding;
 }
 
-function MainAction({ finding }: FindingProps): ReactElement {
+function MainAction({
+  finding,
+  actions,
+}: FindingProps & { actions: FindingActions }): ReactElement {
   const navigation = useStackNavigation();
-  const { addToLedger, restore } = useFindingActions(finding);
+  const { addToLedger, restore } = actions;
   const { projectId } = finding;
 
   if (projectId !== null) {
@@ -86,13 +93,15 @@ function FindingLabels({ finding }: FindingProps): ReactElement {
 }
 
 function FindingDetail({ finding }: FindingProps): ReactElement {
-  const report = findById(useRows().reports, finding.reportId);
-  const { showFindingMenu } = useFindingActions(finding);
+  const { projects, reports } = useRows();
+  const report = findById(reports, finding.reportId);
+  const fixedDate = findById(projects, finding.projectId)?.completedAt ?? null;
+  const actions = useFindingActions(finding);
   const isFromReport = !isAddedByOwner(finding);
 
   return (
-    <StackScreen footer={<MainAction finding={finding} />}>
-      <HeaderButton label="Finding options" onPress={showFindingMenu} />
+    <StackScreen footer={<MainAction finding={finding} actions={actions} />}>
+      <HeaderButton label="Finding options" onPress={actions.showFindingMenu} />
       <RefreshableContent>
         {finding.isDismissed && (
           <Notice
@@ -100,6 +109,13 @@ function FindingDetail({ finding }: FindingProps): ReactElement {
             icon={CircleCheck}
             title="Dismissed"
             message="It no longer counts toward your totals."
+          />
+        )}
+        {fixedDate !== null && (
+          <Notice
+            tone="success"
+            icon={CircleCheck}
+            title={`Fixed on ${formatDate(fixedDate)}`}
           />
         )}
         <FindingLabels finding={finding} />

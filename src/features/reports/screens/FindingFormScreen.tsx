@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Report } from '../../../shared/api/types';
-import { findById } from '../../../shared/collections';
+import { findById, isMissing } from '../../../shared/collections';
 import {
   ChipField,
   FieldPair,
@@ -9,64 +8,28 @@ import {
   RejectionNotice,
   SelectField,
   TextField,
-  useFormModel,
-  useRowDraft,
 } from '../../../shared/forms';
-import { DeletedState } from '../../../shared/layout';
-import {
-  type ScreenProps,
-  useStackNavigation,
-} from '../../../shared/navigation/routes';
-import { useRows, useSession } from '../../../shared/sync';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { useRows } from '../../../shared/sync';
 import { Disclaimer } from '../../../shared/ui';
 import { PRIORITY_OPTIONS } from '../../projects';
-import {
-  findingSchema,
-  getFindingFormValues,
-  parseFindingForm,
-} from '../domain/findingForm';
 import { TRADE_OPTIONS } from '../domain/trades';
+import { useFindingForm } from '../hooks/useFindingForm';
 
-const OWNER_FINDING_FIELDS = {
-  evidenceQuote: '',
-  evidencePage: null,
-  hasEvidenceImage: false,
-  isDismissed: false,
-};
-
-function FindingForm({
-  report,
-  findingId,
-}: {
-  report: Report;
-  findingId?: string;
-}): ReactElement {
-  const navigation = useStackNavigation();
-  const { writer } = useSession();
-  const finding = findById(useRows().findings, findingId);
-  const { draft, saveChanges } = useRowDraft('findings', finding);
-
-  const form = useFormModel({
-    schema: findingSchema,
-    defaultValues: getFindingFormValues(draft),
-    async onSubmit(values) {
-      const fields = parseFindingForm(values);
-      if (finding) {
-        await saveChanges(fields);
-        navigation.goBack();
-      } else {
-        const { id } = await writer.createRow(
-          'findings',
-          { ...fields, homeId: report.homeId, reportId: report.id },
-          { localFields: OWNER_FINDING_FIELDS },
-        );
-        navigation.replace('FindingDetail', { findingId: id });
-      }
-    },
-  });
+export function FindingFormScreen({
+  route,
+}: ScreenProps<'FindingForm'>): ReactElement {
+  const { reportId, findingId } = route.params;
+  const { findings, reports } = useRows();
+  const form = useFindingForm(reportId, findById(findings, findingId));
 
   return (
-    <FormScreen form={form} isRowDeleted={findingId !== undefined && !finding}>
+    <FormScreen
+      form={form}
+      isRowDeleted={
+        isMissing(reports, reportId) || isMissing(findings, findingId)
+      }
+    >
       <RejectionNotice resource="findings" rowId={findingId} />
       <TextField
         form={form}
@@ -106,16 +69,5 @@ function FindingForm({
       <TextField form={form} name="explanation" label="Explanation" multiline />
       <Disclaimer />
     </FormScreen>
-  );
-}
-
-export function FindingFormScreen({
-  route,
-}: ScreenProps<'FindingForm'>): ReactElement {
-  const report = findById(useRows().reports, route.params.reportId);
-  return report ? (
-    <FindingForm report={report} findingId={route.params.findingId} />
-  ) : (
-    <DeletedState noun="report" />
   );
 }

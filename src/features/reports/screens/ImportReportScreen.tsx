@@ -36,7 +36,7 @@ export function ImportReportScreen({
       const name = pdf
         ? createDocumentName(pdf, 'inspection')
         : `Inspection, ${formatDate(values.inspectionDate)}`;
-      importer.startImport({ ...values, name });
+      await importer.startImport({ ...values, name });
       selectHome(values.homeId);
       navigation.popTo('Tabs', {
         screen: 'Home',

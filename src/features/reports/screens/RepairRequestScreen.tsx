@@ -12,12 +12,10 @@ import {
   Text,
 } from '../../../shared/ui';
 import { isHighPriority } from '../../projects';
-import {
-  FindingChecklist,
-  useFindingSelection,
-} from '../components/FindingChecklist';
+import { FindingChecklist } from '../components/FindingChecklist';
 import { formatTotalCost } from '../domain/findings';
 import { useReportFindings } from '../hooks/useFindings';
+import { useFindingSelection } from '../hooks/useFindingSelection';
 
 export function RepairRequestScreen({
   navigation,

@@ -5,7 +5,7 @@ import {
   parseFindingForm,
 } from '../domain/findingForm';
 import { groupFindings } from '../domain/findingGroups';
-import { partitionFindings } from '../domain/findings';
+import { listDuplicateFindings, partitionFindings } from '../domain/findings';
 
 describe('partitionFindings', () => {
   test('closes a dismissed finding', () => {
@@ -97,5 +97,30 @@ describe('the finding form', () => {
     expect(() => findingSchema.validateSync({ ...values, costLow })).toThrow(
       message,
     );
+  });
+});
+
+describe('the duplicate of a restated finding', () => {
+  const restatements = [{ findingId: 'newer', olderFindingId: 'older' }];
+  const newer = createFinding({ id: 'newer' });
+
+  test('is the older copy', () => {
+    const older = createFinding({ id: 'older' });
+
+    expect(listDuplicateFindings([newer, older], restatements)).toEqual([
+      older,
+    ]);
+  });
+
+  test('is the newer copy when only the older one is tracked', () => {
+    const older = createFinding({ id: 'older', projectId: 'project-1' });
+
+    expect(listDuplicateFindings([newer, older], restatements)).toEqual([
+      newer,
+    ]);
+  });
+
+  test('does not exist once one copy is closed', () => {
+    expect(listDuplicateFindings([newer], restatements)).toEqual([]);
   });
 });

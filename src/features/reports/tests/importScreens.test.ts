@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { INTERNAL_ERROR } from '../../../../test';
 import {
   advanceClock,
   createDocument,
@@ -20,6 +21,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  restartApp,
 } from '../../../../test/app';
 import type { Report } from '../../../shared/api/types';
 
@@ -226,4 +228,43 @@ test('a report names the pages that could not be read', async () => {
   await openReport({ unreadablePages: [3, 7] });
 
   expect(getButton("2 pages couldn't be read: 3, 7")).toBeVisible();
+});
+
+describe('an upload that has not finished', () => {
+  async function failUpload() {
+    const app = await renderApp();
+    app.server.injectFault('POST /documents', INTERNAL_ERROR);
+    await importPdf();
+    return app;
+  }
+
+  test('can be retried after a restart', async () => {
+    const { server, device } = await failUpload();
+    await restartApp(device);
+    await pressControl('tab', 'Inspection Report');
+
+    await pressButton('Retry');
+
+    expect(server.rows.reports).toHaveLength(1);
+  });
+
+  test('makes sign-out ask first', async () => {
+    await failUpload();
+    await pressButton('Account');
+
+    await pressButton('Sign out');
+
+    expect(getHeading('Sign out with 1 unsent change?')).toBeVisible();
+  });
+});
+
+test('the inspection date can be corrected', async () => {
+  const { server } = await openReport({ state: 'ready' });
+  await pressButton('Report options');
+  await pressButton('Change inspection date');
+
+  await pickValue('Inspection date', new Date(2019, 4, 6));
+  await pressButton('Save');
+
+  expect(server.rows.reports).toMatchObject([{ inspectionDate: '2019-05-06' }]);
 });

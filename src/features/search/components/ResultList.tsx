@@ -11,6 +11,7 @@ import {
   type StackNavigation,
   useStackNavigation,
 } from '../../../shared/navigation/routes';
+import { useRows } from '../../../shared/sync';
 import {
   getRowPosition,
   IconTile,
@@ -21,6 +22,7 @@ import {
   SectionHeader,
   Text,
 } from '../../../shared/ui';
+import { describeResult } from '../domain/describeResult';
 import type { SearchResult } from '../domain/searchCache';
 
 const KINDS: Record<SearchResult['kind'], Presentation> = {
@@ -58,6 +60,7 @@ function ResultRow({
 }: RowPosition & { result: SearchResult }): ReactElement {
   const navigation = useStackNavigation();
   const { icon, tone } = KINDS[result.kind];
+  const description = describeResult(result, useRows());
   return (
     <ListRow {...position} onPress={() => openResult(navigation, result)}>
       <IconTile icon={icon} tone={tone} />
@@ -76,6 +79,16 @@ function ResultRow({
                 {text}
               </Text>
             ))}
+          </Text>
+        )}
+        {description !== '' && (
+          <Text
+            variant="caption"
+            tone="neutral"
+            numberOfLines={1}
+            className="pt-0.5"
+          >
+            {description}
           </Text>
         )}
       </View>

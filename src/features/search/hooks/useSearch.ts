@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 import { queryKeys } from '../../../shared/api/queryKeys';
 import { useIsOnline, useRows, useSession } from '../../../shared/sync';
+import { hasRow } from '../domain/describeResult';
 import { searchCache, type SearchResult } from '../domain/searchCache';
 
 const DEBOUNCE_MS = 200;
@@ -12,10 +13,11 @@ export interface Search {
   /** Undefined until the server has answered. */
   results: SearchResult[] | undefined;
   error: Error | null;
-  retry(): void;
+  isCacheOnly: boolean;
+  retrySearch(): void;
 }
 
-/** Asks the server or, offline, the cache. */
+/** Queries the server or, when that is not possible, the cache. */
 export function useSearch(text: string): Search {
   const { api } = useSession();
   const rows = useRows();
@@ -31,15 +33,20 @@ export function useSearch(text: string): Search {
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  const cachedResults = useMemo(
-    () => (isOnline ? undefined : searchCache(rows, query)),
-    [isOnline, query, rows],
+  const isCacheOnly = !isOnline || error !== null;
+  const results = useMemo(
+    () =>
+      isCacheOnly
+        ? searchCache(rows, query)
+        : data?.filter(result => hasRow(result, rows)),
+    [data, isCacheOnly, query, rows],
   );
 
   return {
     query,
-    results: cachedResults ?? data,
+    results,
+    isCacheOnly,
     error: isOnline ? error : null,
-    retry: refetch,
+    retrySearch: refetch,
   };
 }

@@ -7,7 +7,7 @@ import { getErrorMessage } from '../../../shared/api/errors';
 import { LIMITS } from '../../../shared/api/limits';
 import { InputBox } from '../../../shared/forms';
 import { ScrollContent, StackScreen } from '../../../shared/layout';
-import { useIsOnline } from '../../../shared/sync';
+
 import {
   EmptyState,
   ErrorState,
@@ -20,7 +20,12 @@ import {
 import { ResultList } from '../components/ResultList';
 import { type Search, useSearch } from '../hooks/useSearch';
 
-function NoResults({ query, results, error, retry }: Search): ReactElement {
+function NoResults({
+  query,
+  results,
+  error,
+  retrySearch,
+}: Search): ReactElement {
   if (query === '') {
     return (
       <EmptyState
@@ -35,7 +40,7 @@ function NoResults({ query, results, error, retry }: Search): ReactElement {
       <ErrorState
         title="Couldn't search"
         message={getErrorMessage(error)}
-        onRetry={retry}
+        onRetry={retrySearch}
       />
     );
   }
@@ -54,7 +59,7 @@ function NoResults({ query, results, error, retry }: Search): ReactElement {
 
 export function SearchScreen(): ReactElement {
   const colors = useColors();
-  const isOnline = useIsOnline();
+
   const [text, setText] = useState('');
   const search = useSearch(text);
   const results = search.query === '' ? [] : (search.results ?? []);
@@ -88,7 +93,7 @@ export function SearchScreen(): ReactElement {
             />
           )}
         </InputBox>
-        {!isOnline && (
+        {search.isCacheOnly && (
           <Footnote text="Offline, only titles and names are searched." />
         )}
       </View>

@@ -85,3 +85,12 @@ test('offline, the cached titles are searched', async () => {
 
   expect(getButton('Replace the fence')).toBeVisible();
 });
+
+test('cached titles are searched when the server fails', async () => {
+  const { server } = await openSearch();
+  server.injectFault('GET /search', INTERNAL_ERROR);
+
+  await enterQuery('fence');
+
+  expect(getButton('Replace the fence')).toBeVisible();
+});

@@ -26,7 +26,7 @@ interface EstimateNotesProps {
   estimate: Estimate;
 }
 
-/** Says why the estimate may be off. */
+/** Lists the known causes of inaccuracy in `estimate`. */
 export function EstimateNotes({
   home,
   estimate,

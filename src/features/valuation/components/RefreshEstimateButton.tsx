@@ -12,7 +12,7 @@ export function RefreshEstimateButton({
 }): ReactElement {
   const isOnline = useIsOnline();
   return (
-    <View>
+    <>
       <Button
         label="Refresh estimate"
         variant="link"
@@ -22,10 +22,10 @@ export function RefreshEstimateButton({
         onPress={refresh.run}
       />
       {!isOnline && (
-        <View className="-mt-1.5 pb-3">
+        <View className="w-full pb-3">
           <NeedsConnection />
         </View>
       )}
-    </View>
+    </>
   );
 }

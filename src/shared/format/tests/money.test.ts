@@ -6,6 +6,7 @@ import {
   formatMoneyRange,
   parseMoney,
   parseWholeDollars,
+  removeStaleSeparators,
 } from '../money';
 
 describe('parseMoney', () => {
@@ -118,4 +119,21 @@ test.each([
   [null, ''],
 ])('formatMoneyInput writes %p as %p', (amount, expected) => {
   expect(formatMoneyInput(amount)).toBe(expected);
+});
+
+test.each([
+  ['$1,200', '$1,2000', '$12000'],
+  ['$1,200', '$1,20', '$120'],
+])(
+  'editing %s to %s removes the misplaced separator',
+  (previousText, text, expected) => {
+    expect(removeStaleSeparators(text, previousText)).toBe(expected);
+  },
+);
+
+test.each([
+  ['5,9', '5,99'],
+  ['1,200', '5,99'],
+])('replacing %s with %s keeps the ambiguous comma', (previousText, text) => {
+  expect(removeStaleSeparators(text, previousText)).toBe('5,99');
 });

@@ -24,7 +24,7 @@ const CASCADED_RESOURCES: Partial<
   reports: ['findings'],
 };
 
-/** What the server last said. */
+/** The server's latest responses, without pending edits. */
 export class RowCache {
   constructor(
     private readonly api: AxiosInstance,

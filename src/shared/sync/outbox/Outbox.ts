@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { findById, removeById, upsertById } from '../../collections';
-import type { KeyValueStorage } from '../../services';
+import { type KeyValueStorage, readJsonItems } from '../../services';
 import type { Edit } from './edit';
 
 function sortBySequence(edits: Edit[]): Edit[] {
@@ -20,13 +20,7 @@ export class Outbox {
     storage: KeyValueStorage,
     keyPrefix: string,
   ): Promise<Outbox> {
-    const keys = (await storage.getAllKeys()).filter(key =>
-      key.startsWith(keyPrefix),
-    );
-    const texts = await Promise.all(keys.map(key => storage.getItem(key)));
-    const edits = texts
-      .filter(text => text !== null)
-      .map((text): Edit => JSON.parse(text));
+    const edits = await readJsonItems<Edit>(storage, keyPrefix);
     return new Outbox(storage, keyPrefix, sortBySequence(edits));
   }
 

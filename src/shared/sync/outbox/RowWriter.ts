@@ -35,7 +35,7 @@ export class RowWriter {
     private readonly fileCache: FileCache,
   ) {}
 
-  async createRow<Resource extends EditableResource>(
+  async createRow<Resource extends keyof CreateBodies>(
     resource: Resource,
     fields: CreateBodies[Resource],
     options: CreateOptions<Resource> = {},

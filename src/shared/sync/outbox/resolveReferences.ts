@@ -1,9 +1,5 @@
-import { groupBy, sumBy } from '../../collections';
+import { collectIds, groupBy, sumBy } from '../../collections';
 import type { AccountRows, Row } from '../resources';
-
-function collectIds(rows: readonly Row[]): Set<unknown> {
-  return new Set(rows.map(row => row.id));
-}
 
 function removeOrphans<Child extends Row>(
   rows: Child[],

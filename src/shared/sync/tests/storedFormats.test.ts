@@ -1,9 +1,11 @@
 import {
   createProject,
   createServer,
+  createSignedInDevice,
   FakeDevice,
   OWNER,
 } from '../../../../test';
+import { getButton, launchApp, pressControl } from '../../../../test/app';
 import { launchHeadlessApp } from '../../../../test/HeadlessApp';
 
 // What version 1.0 leaves on a phone. Every later release must open it, so these
@@ -91,4 +93,18 @@ test('a version 1 edit keeps its idempotency key', async () => {
   expect(app.server.listRequests('POST /expenses')).toMatchObject([
     { idempotencyKey: 'edit-1' },
   ]);
+});
+
+test('a version 1 unfinished import offers Retry', async () => {
+  const device = createSignedInDevice(createServer());
+  device.files.set('users/user-1/imports/v1/import-1/0', 'bytes');
+  device.keyValues.set(
+    'users/user-1/imports/v1/import-1',
+    '{"id":"import-1","homeId":"home-1","inspectionDate":"2027-02-03","name":"Report","files":[{"uri":"file:///tmp/report.pdf","name":"report.pdf","mimeType":"application/pdf","sizeBytes":5}]}',
+  );
+
+  await launchApp(device);
+  await pressControl('tab', 'Inspection Report');
+
+  expect(getButton('Retry')).toBeVisible();
 });

@@ -10,15 +10,9 @@ interface BadgeProps {
   label: string;
   tone: Tone;
   icon?: LucideIcon;
-  trailingIcon?: LucideIcon;
 }
 
-export function Badge({
-  label,
-  tone,
-  icon,
-  trailingIcon,
-}: BadgeProps): ReactElement {
+export function Badge({ label, tone, icon }: BadgeProps): ReactElement {
   return (
     <View
       className={clsx(
@@ -30,7 +24,6 @@ export function Badge({
       <Text variant="badge" tone={tone} className="shrink">
         {label}
       </Text>
-      {trailingIcon && <Icon icon={trailingIcon} tone={tone} size={13} />}
     </View>
   );
 }

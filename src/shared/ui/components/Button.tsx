@@ -3,7 +3,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import type { Tone } from '../theme';
-import { Icon, Spinner } from './Icon';
+import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 const BOX_CLASSES = 'min-h-[50px] rounded-xl px-5 py-2';

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { type Tone, TONES, useColors } from '../theme';
 
 interface IconProps {
@@ -51,12 +51,5 @@ export function IconTile({
     >
       <Icon icon={icon} tone={tone} size={iconSize} />
     </View>
-  );
-}
-
-export function Spinner({ tone = 'primary' }: { tone?: Tone }): ReactElement {
-  const colors = useColors();
-  return (
-    <ActivityIndicator aria-label="Working" color={colors[TONES[tone].token]} />
   );
 }

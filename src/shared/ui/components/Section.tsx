@@ -1,29 +1,10 @@
-import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../theme';
 import { Icon } from './Icon';
+import { SplitRow } from './SplitRow';
 import { Text } from './Text';
-
-interface SplitRowProps {
-  children: ReactNode;
-  className?: string;
-}
-
-/** Puts its children at opposite ends, and wraps when they do not fit. */
-export function SplitRow({ children, className }: SplitRowProps): ReactElement {
-  return (
-    <View
-      className={clsx(
-        'flex-row flex-wrap items-center justify-between gap-x-3',
-        className,
-      )}
-    >
-      {children}
-    </View>
-  );
-}
 
 interface SectionHeaderProps {
   title: string;

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
@@ -22,7 +23,11 @@ export function MenuContent({
           role={item.isSelected === undefined ? 'button' : 'radio'}
           aria-checked={item.isSelected}
           onPress={() => onClose(item.onSelect)}
-          className="flex-row items-center gap-3 py-2 active:opacity-60"
+          disabled={item.isDisabled}
+          className={clsx(
+            'flex-row items-center gap-3 py-2 active:opacity-60',
+            item.isDisabled && 'opacity-50',
+          )}
         >
           <IconTile icon={item.icon} tone={item.tone} />
           <View className="flex-1">

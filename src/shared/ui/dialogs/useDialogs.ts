@@ -8,6 +8,7 @@ export interface MenuItem {
   onSelect(): unknown;
   description?: string;
   tone?: Tone;
+  isDisabled?: boolean;
   /** Omit for an item that is an action and not a choice. */
   isSelected?: boolean;
 }

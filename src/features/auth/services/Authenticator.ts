@@ -5,6 +5,7 @@ import { type Tokens, TokenSource } from '../../../shared/api/TokenSource';
 import type { Schemas, SessionResponse, User } from '../../../shared/api/types';
 import type { PlatformServices } from '../../../shared/services';
 import {
+  hasUnsentData,
   removeUserData,
   type Session,
   startSession,
@@ -58,12 +59,12 @@ export class Authenticator {
     await this.openSession(response.data);
   }
 
-  /** Unsent edits, with their files, wait for the same user's next sign-in. */
+  /** Unsent edits and imports wait for the same user's next sign-in. */
   async signOut(session: Session): Promise<void> {
-    // Offline, the token is forgotten here and expires on the server.
+    // Offline, the token is only deleted locally, and expires on the server.
     session.tokens.revokeRefreshToken().catch(() => undefined);
     await this.closeSession({ hasExpired: false });
-    if (session.outbox.edits.length === 0) {
+    if (!(await hasUnsentData(this.services, session.user.id))) {
       await removeUserData(this.services, session.user.id);
     }
   }

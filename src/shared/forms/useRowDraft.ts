@@ -1,17 +1,13 @@
-import { type ReactElement, useState } from 'react';
-import { getCodeMessage } from '../api/errors';
+import { useState } from 'react';
 import { pickChangedFields } from '../collections';
 import {
   type EditableResource,
   getRejectedChanges,
-  isRejected,
   listRowEdits,
   type Row,
   type UpdateBodies,
-  useEdits,
   useSession,
 } from '../sync';
-import { Notice } from '../ui';
 
 interface RowDraft<Resource extends EditableResource> {
   /** The row as the form opened it, with its rejected changes filled in. */
@@ -43,28 +39,4 @@ export function useRowDraft<Resource extends EditableResource>(
   }
 
   return { draft, saveChanges };
-}
-
-interface RejectionNoticeProps {
-  resource: EditableResource;
-  rowId: string | undefined;
-}
-
-export function RejectionNotice({
-  resource,
-  rowId,
-}: RejectionNoticeProps): ReactElement | null {
-  const code = listRowEdits(useEdits(), resource, rowId).find(
-    isRejected,
-  )?.rejectionCode;
-  if (!code) {
-    return null;
-  }
-  return (
-    <Notice
-      tone="destructive"
-      title="Your change wasn't saved"
-      message={`${getCodeMessage(code)} Save to apply it again.`}
-    />
-  );
 }

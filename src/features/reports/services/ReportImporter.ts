@@ -4,21 +4,12 @@ import { getErrorMessage } from '../../../shared/api/errors';
 import type { Report } from '../../../shared/api/types';
 import { uploadDocument } from '../../../shared/api/uploadDocument';
 import { removeById, upsertById } from '../../../shared/collections';
-import type { FileStorage, LocalFile } from '../../../shared/services';
-import type { Session } from '../../../shared/sync';
-
-export interface ImportRequest {
-  homeId: string;
-  inspectionDate: string;
-  name: string;
-  /** One PDF, or the pages of a scan. */
-  files: LocalFile[];
-}
+import type { PlatformServices } from '../../../shared/services';
+import { getUserPaths, type Session } from '../../../shared/sync';
+import { type ImportRequest, UploadStorage } from './UploadStorage';
 
 /** A report in the `uploading` state, which the server does not know yet. */
 export interface ReportUpload extends ImportRequest {
-  /** Becomes the document's id, so that a retry cannot store it twice. */
-  id: string;
   sentFraction: number;
   errorMessage: string | null;
 }
@@ -35,52 +26,67 @@ export class ReportImporter {
     uploads: [],
     selectedId: null,
   }));
+  private readonly storage: UploadStorage;
 
   constructor(
     private readonly session: Session,
-    private readonly files: FileStorage,
-  ) {}
+    private readonly services: PlatformServices,
+  ) {
+    this.storage = new UploadStorage(
+      services,
+      getUserPaths(session.user.id).imports,
+    );
+  }
 
-  startImport(request: ImportRequest): void {
-    const id = createUuid();
-    this.selectReport(id);
-    void this.runUpload({ ...request, id });
+  /** Shows the uploads that an earlier process left unfinished as failed. */
+  async restoreUploads(): Promise<void> {
+    for (const request of await this.storage.listRequests()) {
+      this.showUpload(request, { errorMessage: 'The upload was interrupted.' });
+      this.selectReport(request.id);
+    }
+  }
+
+  async startImport(fields: Omit<ImportRequest, 'id'>): Promise<void> {
+    const request = { ...fields, id: createUuid() };
+    await this.storage.saveRequest(request);
+    this.selectReport(request.id);
+    void this.runUpload(request);
   }
 
   selectReport(selectedId: string): void {
     this.store.setState({ selectedId });
   }
 
-  removeUpload(uploadId: string): void {
+  removeUpload(uploadId: string): Promise<void> {
     this.store.setState(({ uploads }) => ({
       uploads: removeById(uploads, uploadId),
     }));
+    return this.storage.removeRequest(uploadId);
   }
 
-  async runUpload(request: ImportRequest & { id: string }): Promise<void> {
-    const upload = { ...request, sentFraction: 0, errorMessage: null };
-    this.storeUpload(upload);
+  async runUpload(request: ImportRequest): Promise<void> {
+    this.showUpload(request);
     try {
-      const report = await this.createReport(upload);
+      const report = await this.createReport(request);
       this.selectReport(report.id);
-      this.removeUpload(upload.id);
+      await this.removeUpload(request.id);
     } catch (error) {
-      this.storeUpload({ ...upload, errorMessage: getErrorMessage(error) });
+      this.showUpload(request, { errorMessage: getErrorMessage(error) });
     }
   }
 
-  private async createReport(upload: ReportUpload): Promise<Report> {
+  private async createReport(request: ImportRequest): Promise<Report> {
     const { api, rowCache, sender } = this.session;
-    const { id, homeId, name, inspectionDate } = upload;
+    const { id, homeId, name, inspectionDate } = request;
     // The home may still be in the outbox.
     await sender.flushEdits();
 
-    const document = await uploadDocument(api, this.files, {
+    const document = await uploadDocument(api, this.services.files, {
       fields: { id, homeId, name, type: 'inspection' },
-      localFiles: upload.files,
+      localFiles: request.files,
       config: {
         onUploadProgress: ({ progress = 0 }) =>
-          this.storeUpload({ ...upload, sentFraction: progress }),
+          this.showUpload(request, { sentFraction: progress }),
       },
     });
     const { data: report } = await api.post<Report>('/reports', {
@@ -97,7 +103,16 @@ export class ReportImporter {
     return report;
   }
 
-  private storeUpload(upload: ReportUpload): void {
+  private showUpload(
+    request: ImportRequest,
+    status: Partial<ReportUpload> = {},
+  ): void {
+    const upload = {
+      ...request,
+      sentFraction: 0,
+      errorMessage: null,
+      ...status,
+    };
     this.store.setState(({ uploads }) => ({
       uploads: upsertById(uploads, upload),
     }));
