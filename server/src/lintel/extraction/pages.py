@@ -32,7 +32,8 @@ from lintel.extraction.reading_order import sort_lines
 from lintel.extraction.text_layer import read_text_lines
 
 # Each concurrent page takes about 100 MB, its Tesseract process included.
-OCR_THREAD_COUNT = min(os.cpu_count() or 1, 4)
+MAX_OCR_THREAD_COUNT = 3
+OCR_THREAD_COUNT = min(os.cpu_count() or 1, MAX_OCR_THREAD_COUNT)
 
 
 def extract_text_layer(path: Path) -> list[Page]:

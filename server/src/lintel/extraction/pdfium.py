@@ -24,9 +24,10 @@ def render_page(path: Path, page_number: int, *, long_side: int) -> tuple[Image.
     The document is opened for each page, which releases the lock and PDFium's image cache.
     """
     with open_pdf(path) as document:
-        page = document[page_number - 1]
-        scale = long_side / max(page.get_size())
-        with closing(page.render(scale=scale)) as bitmap:
+        with closing(document[page_number - 1]) as page:
+            scale = long_side / max(page.get_size())
+            bitmap = page.render(scale=scale)
+        with closing(bitmap):
             return bitmap.to_pil(), scale
 
 

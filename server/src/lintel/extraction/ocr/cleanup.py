@@ -36,21 +36,25 @@ MIN_TINT_RATIO = 0.35
 
 def clean_page(image: Image.Image) -> tuple[Image.Image, list[Box]]:
     """Return the text of the grayscale `image`, and the pixel boxes of its photos."""
-    photo_levels = remove_shadows(image, window=PHOTO_WINDOW)
     text_levels = remove_shadows(image, window=STROKE_WINDOW)
-    photo_boxes = []
+    photo_boxes = _erase_photos(text_levels, remove_shadows(image, window=PHOTO_WINDOW))
+    _erase_horizontal_rules(text_levels)
+    return Image.fromarray(text_levels), photo_boxes
+
+
+def _erase_photos(text_levels: Levels, photo_levels: Levels) -> list[Box]:
+    """Erase from `text_levels` the photos that `photo_levels` shows, and return their boxes."""
+    boxes = []
     for box, mask in _find_dark_regions(photo_levels):
         left, top, right, bottom = box.round_edges()
         region = np.s_[top:bottom, left:right]
-        if _has_sharp_edge(photo_levels[region], mask) and not _is_ink_on_paper(
-            text_levels[region]
-        ):
-            photo_boxes.append(box)
-            # A region of one tint may be a box with text in it.
-            if not _has_dominant_tint(photo_levels[region][mask]):
-                text_levels[region][mask] = 255
-    text_levels[_find_horizontal_rules(text_levels)] = 255
-    return Image.fromarray(text_levels), photo_boxes
+        if _is_ink_on_paper(text_levels[region]) or not _has_sharp_edge(photo_levels[region], mask):
+            continue
+        boxes.append(box)
+        # A region of one tint may be a box with text in it.
+        if not _has_dominant_tint(photo_levels[region][mask]):
+            text_levels[region][mask] = 255
+    return boxes
 
 
 def _find_dark_regions(levels: Levels) -> Iterator[tuple[Box, Mask]]:
@@ -89,7 +93,9 @@ def _has_dominant_tint(levels: Levels) -> bool:
     return bool(counts.max() >= MIN_TINT_RATIO * levels.size)
 
 
-def _find_horizontal_rules(levels: Levels) -> Mask:
+def _erase_horizontal_rules(levels: Levels) -> None:
     is_light = levels > MAX_INK_LEVEL
-    is_thin = apply_closing(is_light, MAX_RULE_THICKNESS, 1)
-    return is_thin & ~apply_closing(is_light, 1, MIN_RULE_LENGTH)
+    rows = np.flatnonzero(np.count_nonzero(~is_light, axis=1) >= MIN_RULE_LENGTH)
+    is_thin = apply_closing(is_light, MAX_RULE_THICKNESS, 1)[rows]
+    is_long = ~apply_closing(is_light[rows], 1, MIN_RULE_LENGTH)
+    levels[rows] = np.where(is_thin & is_long, 255, levels[rows])

@@ -24,9 +24,11 @@ ValueT = TypeVar("ValueT", np.uint8, np.bool_)
 
 def remove_shadows(image: Image.Image, *, window: int) -> Levels:
     """Divide `image` by its background, which keeps only dark features narrower than `window`."""
+    background = np.asarray(_estimate_background(image, window // BACKGROUND_REDUCTION))
+    # Integer arithmetic in place, because several pages are in memory at once.
     levels = np.asarray(image).clip(min=1).astype(np.uint16)
     levels *= 255
-    levels //= np.asarray(_estimate_background(image, window // BACKGROUND_REDUCTION))
+    levels //= background
     return levels.clip(max=255, out=levels).astype(np.uint8)
 
 
