@@ -12,7 +12,7 @@ from lintel.reports.models import Finding
 
 MAX_IMAGE_HEIGHT = 230
 # Prints the report's text a little smaller than it is in the report.
-MAX_IMAGE_POINTS_PER_PIXEL = 0.34
+MAX_IMAGE_POINTS_PER_PIXEL = 0.32
 FACT_WIDTHS = {
     "Priority": 64,
     "Trade": 134,
@@ -26,7 +26,7 @@ def create_item(
     number: int, finding: Finding, *, image_path: Path | None, include_cost: bool
 ) -> Flowable:
     flowables = [
-        HRFlowable("100%", styles.RULE_WIDTH, color=styles.BORDER, spaceBefore=16, spaceAfter=10),
+        HRFlowable("100%", styles.RULE_WIDTH, color=styles.BORDER, spaceBefore=14, spaceAfter=9),
         create_paragraph(f"{number}. {finding.title}", styles.ITEM_TITLE),
         _create_fact_table(finding, include_cost=include_cost),
     ]

@@ -8,7 +8,7 @@ from dataclasses import dataclass
 from lintel.extraction.evidence.paragraphs import MAX_LEADING_EM, is_wrapped
 from lintel.extraction.models import Box, Page, TextLine
 
-MAX_HEADING_COUNT = 3
+MAX_HEADING_COUNT = 4
 MAX_HEADING_GAP_EM = 1.6
 MIN_HEADING_SIZE_RATIO = 1.1
 MAX_SHORT_LINE_WORD_COUNT = 9
@@ -105,13 +105,14 @@ def _select_lines_below(page: Page, box: Box) -> list[TextLine]:
 
 
 def _is_heading(page: Page, line: TextLine, below: TextLine, body_line: TextLine) -> bool:
-    if -line.box.get_vertical_overlap(below.box) > MAX_HEADING_GAP_EM * line.font_size:
+    gap = -line.box.get_vertical_overlap(below.box)
+    if gap > MAX_HEADING_GAP_EM * line.font_size:
         return False
     if any(is_caption(line, photo) for photo in page.image_boxes):
         return False
     is_label = _is_short(line) and not line.text.endswith(".") and not line.text[0].islower()
-    # A label above a heading is the end of the previous item.
-    return _is_emphasized(line, body_line) or (is_label and not _is_emphasized(below, body_line))
+    ends_previous_item = _is_emphasized(below, body_line) and gap > MAX_LEADING_EM * line.font_size
+    return _is_emphasized(line, body_line) or (is_label and not ends_previous_item)
 
 
 def _is_note(line: TextLine) -> bool:
