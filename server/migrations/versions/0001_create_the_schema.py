@@ -142,7 +142,7 @@ def upgrade() -> None:
             "search_vector",
             postgresql.TSVECTOR(),
             sa.Computed(
-                "setweight(to_tsvector('simple', left(regexp_replace(regexp_replace(normalize(coalesce(title, ''), NFKD), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), '[\\W_]+', ' ', 'g'), 50000)), 'A') || to_tsvector('simple', left(regexp_replace(regexp_replace(normalize(coalesce(category, ''), NFKD), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), '[\\W_]+', ' ', 'g'), 50000)) || to_tsvector('simple', left(regexp_replace(regexp_replace(normalize(coalesce(notes, ''), NFKD), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), '[\\W_]+', ' ', 'g'), 50000))",
+                "setweight(to_tsvector('simple', left(regexp_replace(replace(replace(replace(replace(replace(replace(regexp_replace(lower(normalize(coalesce(title, ''), NFKD)), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), 'æ', 'ae'), 'đ', 'd'), 'ł', 'l'), 'ø', 'o'), 'œ', 'oe'), 'ß', 'ss'), '[\\W_]+', ' ', 'g'), 50000)), 'A') || to_tsvector('simple', left(regexp_replace(replace(replace(replace(replace(replace(replace(regexp_replace(lower(normalize(coalesce(category, ''), NFKD)), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), 'æ', 'ae'), 'đ', 'd'), 'ł', 'l'), 'ø', 'o'), 'œ', 'oe'), 'ß', 'ss'), '[\\W_]+', ' ', 'g'), 50000)) || to_tsvector('simple', left(regexp_replace(replace(replace(replace(replace(replace(replace(regexp_replace(lower(normalize(coalesce(notes, ''), NFKD)), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), 'æ', 'ae'), 'đ', 'd'), 'ł', 'l'), 'ø', 'o'), 'œ', 'oe'), 'ß', 'ss'), '[\\W_]+', ' ', 'g'), 50000))",
                 persisted=True,
             ),
             nullable=False,
@@ -229,7 +229,7 @@ def upgrade() -> None:
             "search_vector",
             postgresql.TSVECTOR(),
             sa.Computed(
-                "setweight(to_tsvector('simple', left(regexp_replace(regexp_replace(normalize(coalesce(name, ''), NFKD), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), '[\\W_]+', ' ', 'g'), 50000)), 'A')",
+                "setweight(to_tsvector('simple', left(regexp_replace(replace(replace(replace(replace(replace(replace(regexp_replace(lower(normalize(coalesce(name, ''), NFKD)), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), 'æ', 'ae'), 'đ', 'd'), 'ł', 'l'), 'ø', 'o'), 'œ', 'oe'), 'ß', 'ss'), '[\\W_]+', ' ', 'g'), 50000)), 'A')",
                 persisted=True,
             ),
             nullable=False,
@@ -370,7 +370,7 @@ def upgrade() -> None:
             "search_vector",
             postgresql.TSVECTOR(),
             sa.Computed(
-                "setweight(to_tsvector('simple', left(regexp_replace(regexp_replace(normalize(coalesce(text, ''), NFKD), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), '[\\W_]+', ' ', 'g'), 50000)), 'A')",
+                "setweight(to_tsvector('simple', left(regexp_replace(replace(replace(replace(replace(replace(replace(regexp_replace(lower(normalize(coalesce(text, ''), NFKD)), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), 'æ', 'ae'), 'đ', 'd'), 'ł', 'l'), 'ø', 'o'), 'œ', 'oe'), 'ß', 'ss'), '[\\W_]+', ' ', 'g'), 50000)), 'A')",
                 persisted=True,
             ),
             nullable=False,
@@ -402,7 +402,7 @@ def upgrade() -> None:
             "search_vector",
             postgresql.TSVECTOR(),
             sa.Computed(
-                "setweight(to_tsvector('simple', left(regexp_replace(regexp_replace(normalize(coalesce(vendor, ''), NFKD), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), '[\\W_]+', ' ', 'g'), 50000)), 'A') || to_tsvector('simple', left(regexp_replace(regexp_replace(normalize(coalesce(description, ''), NFKD), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), '[\\W_]+', ' ', 'g'), 50000))",
+                "setweight(to_tsvector('simple', left(regexp_replace(replace(replace(replace(replace(replace(replace(regexp_replace(lower(normalize(coalesce(vendor, ''), NFKD)), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), 'æ', 'ae'), 'đ', 'd'), 'ł', 'l'), 'ø', 'o'), 'œ', 'oe'), 'ß', 'ss'), '[\\W_]+', ' ', 'g'), 50000)), 'A') || to_tsvector('simple', left(regexp_replace(replace(replace(replace(replace(replace(replace(regexp_replace(lower(normalize(coalesce(description, ''), NFKD)), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), 'æ', 'ae'), 'đ', 'd'), 'ł', 'l'), 'ø', 'o'), 'œ', 'oe'), 'ß', 'ss'), '[\\W_]+', ' ', 'g'), 50000))",
                 persisted=True,
             ),
             nullable=False,
@@ -585,7 +585,7 @@ def upgrade() -> None:
             "search_vector",
             postgresql.TSVECTOR(),
             sa.Computed(
-                "setweight(to_tsvector('simple', left(regexp_replace(regexp_replace(normalize(coalesce(title, ''), NFKD), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), '[\\W_]+', ' ', 'g'), 50000)), 'A') || to_tsvector('simple', left(regexp_replace(regexp_replace(normalize(coalesce(trade, ''), NFKD), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), '[\\W_]+', ' ', 'g'), 50000)) || to_tsvector('simple', left(regexp_replace(regexp_replace(normalize(coalesce(location, ''), NFKD), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), '[\\W_]+', ' ', 'g'), 50000)) || to_tsvector('simple', left(regexp_replace(regexp_replace(normalize(coalesce(evidence_quote, ''), NFKD), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), '[\\W_]+', ' ', 'g'), 50000))",
+                "setweight(to_tsvector('simple', left(regexp_replace(replace(replace(replace(replace(replace(replace(regexp_replace(lower(normalize(coalesce(title, ''), NFKD)), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), 'æ', 'ae'), 'đ', 'd'), 'ł', 'l'), 'ø', 'o'), 'œ', 'oe'), 'ß', 'ss'), '[\\W_]+', ' ', 'g'), 50000)), 'A') || to_tsvector('simple', left(regexp_replace(replace(replace(replace(replace(replace(replace(regexp_replace(lower(normalize(coalesce(trade, ''), NFKD)), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), 'æ', 'ae'), 'đ', 'd'), 'ł', 'l'), 'ø', 'o'), 'œ', 'oe'), 'ß', 'ss'), '[\\W_]+', ' ', 'g'), 50000)) || to_tsvector('simple', left(regexp_replace(replace(replace(replace(replace(replace(replace(regexp_replace(lower(normalize(coalesce(location, ''), NFKD)), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), 'æ', 'ae'), 'đ', 'd'), 'ł', 'l'), 'ø', 'o'), 'œ', 'oe'), 'ß', 'ss'), '[\\W_]+', ' ', 'g'), 50000)) || to_tsvector('simple', left(regexp_replace(replace(replace(replace(replace(replace(replace(regexp_replace(lower(normalize(coalesce(evidence_quote, ''), NFKD)), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'), 'æ', 'ae'), 'đ', 'd'), 'ł', 'l'), 'ø', 'o'), 'œ', 'oe'), 'ß', 'ss'), '[\\W_]+', ' ', 'g'), 50000))",
                 persisted=True,
             ),
             nullable=False,

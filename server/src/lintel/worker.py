@@ -1,6 +1,7 @@
 """The entry point of Celery's workers and beat: `celery --app lintel.worker`."""
 
 import asyncio
+import gc
 
 from celery.signals import worker_init
 
@@ -26,6 +27,8 @@ ai_provider = create_ai_provider(settings)
 def preload_before_fork(**_: object) -> None:
     """Each child inherits the classifier and the catalog, instead of loading them in a parse."""
     preload_analysis()
+    # Keeps the collector from traversing, and so copying, the inherited objects.
+    gc.freeze()
 
 
 async def call_with_context(function: TaskFunction, arguments: dict[str, object]) -> None:

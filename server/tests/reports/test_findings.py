@@ -39,6 +39,13 @@ async def test_findings_are_listed_in_priority_order(client, factory, report):
     assert priorities == ["safety", "major", "moderate", "minor", "monitor"]
 
 
+async def test_shock_hazard_is_listed_before_trip_hazard(client, factory, report):
+    await factory.create_finding(report, priority="safety", trade="Mason", position=0)
+    await factory.create_finding(report, priority="safety", trade="Electrician", position=1)
+
+    assert await list_values(client, "/findings", "trade") == ["Electrician", "Mason"]
+
+
 async def test_list_filters_by_report(client, factory, home, finding):
     await factory.create_finding(await factory.create_report(home))
 

@@ -101,6 +101,16 @@ async def test_parse_makes_report_text_searchable(client, parse_report, ai_provi
     assert await list_values(client, "/search?query=hatch", "page") == [2]
 
 
+async def test_date_corrected_before_parse_is_accepted_after_it(client, home, task_queue, context):
+    report = await import_report(client, home)
+    await task_queue.run_tasks(context)
+    body = {"inspectionDate": "2019-05-01", "updatedAt": report["updatedAt"]}
+
+    response = await client.patch(f"/reports/{report['id']}", json=body)
+
+    assert response.json()["inspectionDate"] == "2019-05-01"
+
+
 async def test_provider_failure_fails_report_with_message(failed_report):
     assert failed_report["state"] == "failed"
     assert failed_report["errorCode"] == "analysis_failed"

@@ -1,6 +1,6 @@
 """The database side of one parse. Only the current attempt may write to its report."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Sequence
 from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from dataclasses import dataclass
 from pathlib import Path
@@ -15,6 +15,7 @@ from lintel.core.events import Resource
 from lintel.core.ownership import lock_owned_rows
 from lintel.documents.models import Document
 from lintel.documents.page_text import store_document_pages
+from lintel.extraction.models import Page
 from lintel.homes.models import Home
 from lintel.reports import states
 from lintel.reports.models import Report, ReportState
@@ -58,7 +59,6 @@ class Attempt:
             report.heartbeat_at = get_current_time()
             if report.parsed_page_count != parsed_page_count:
                 report.parsed_page_count = parsed_page_count
-                report.updated_at = report.heartbeat_at
                 states.publish_progress(write, report)
 
     async def move_to_ocr_queue(self) -> None:
@@ -72,11 +72,6 @@ class Attempt:
                 finding.report_id = report.id
                 finding.home_id = report.home_id
             write.session.add_all(result.findings)
-            await store_document_pages(
-                write.session,
-                document_id=report.document_id,
-                page_texts=[page.text for page in result.pages],
-            )
             report.parsed_page_count = len(result.pages)
             report.unreadable_pages = [page.number for page in result.pages if not page.is_readable]
             report.analysis_provider = self.context.ai_provider.name
@@ -89,6 +84,13 @@ class Attempt:
 
     def _lock_report(self) -> AbstractAsyncContextManager[tuple[Write, Report]]:
         return lock_report(self.context, self.report_id, Report.attempt_id == self.id)
+
+
+async def store_report_text(context: Context, report_id: UUID, pages: Sequence[Page]) -> None:
+    async with lock_report(context, report_id) as (write, report):
+        await store_document_pages(
+            write.session, document_id=report.document_id, page_texts=[page.text for page in pages]
+        )
 
 
 async def start_attempt(context: Context, report_id: UUID) -> Attempt:

@@ -9,7 +9,7 @@ from lintel.homes.dependencies import HomeIdFilter
 from lintel.reports import restatements, service
 from lintel.reports.dependencies import OwnedReport, ReportWrite
 from lintel.reports.models import Report
-from lintel.reports.schemas import ReportCreate, ReportRead, RestatedFindingRead
+from lintel.reports.schemas import ReportCreate, ReportRead, ReportUpdate, RestatedFindingRead
 
 router = APIRouter(prefix="/reports", tags=["reports"])
 
@@ -33,6 +33,12 @@ async def create_report(write: ReportWrite, body: ReportCreate, context: AppCont
 
 @router.get("/{report_id}", response_model=ReportRead)
 async def get_report(report: OwnedReport) -> Report:
+    return report
+
+
+@router.patch("/{report_id}", response_model=ReportRead)
+async def update_report(write: ReportWrite, report: OwnedReport, body: ReportUpdate) -> Report:
+    service.update_report(write, report, body)
     return report
 
 

@@ -5,12 +5,16 @@ from lintel.ai.schemas import AnalysisProvider
 from lintel.core.errors import ErrorCode
 from lintel.core.schemas import CalendarDate, EntityRead, Schema
 from lintel.reports.models import ReportState
-from lintel.sync.schemas import Create
+from lintel.sync.schemas import Create, Edit
 
 
 class ReportCreate(Create):
     home_id: UUID
     document_id: UUID
+    inspection_date: CalendarDate
+
+
+class ReportUpdate(Edit):
     inspection_date: CalendarDate
 
 

@@ -15,7 +15,7 @@ from lintel.extraction.files import PDF_MIME_TYPE
 from lintel.homes.links import get_link_target
 from lintel.homes.models import Home
 from lintel.reports.models import Report, ReportState
-from lintel.reports.schemas import ReportCreate, ReportRead
+from lintel.reports.schemas import ReportCreate, ReportRead, ReportUpdate
 from lintel.reports.states import publish_progress, queue_report
 from lintel.sync.write import Write
 
@@ -50,6 +50,11 @@ async def create_report(write: Write, body: ReportCreate, *, context: Context) -
     )
     queue_report(write, report, context.task_queue)
     return report
+
+
+def update_report(write: Write, report: Report, body: ReportUpdate) -> None:
+    write.update_row(report, body)
+    write.publish(Resource.REPORTS)
 
 
 def retry_report(write: Write, report: Report, *, task_queue: TaskQueue) -> None:

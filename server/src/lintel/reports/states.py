@@ -20,7 +20,7 @@ def set_state(write: Write, report: Report, state: ReportState) -> None:
     """Move `report` to `state`, which ends its current attempt and clears its error."""
     report.state = state
     report.attempt_id = report.error_code = report.error_message = None
-    report.updated_at = report.heartbeat_at = get_current_time()
+    report.heartbeat_at = get_current_time()
     write.publish(Resource.REPORTS)
     publish_progress(write, report)
 

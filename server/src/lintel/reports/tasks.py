@@ -12,7 +12,13 @@ from lintel.core.context import Context
 from lintel.core.errors import ErrorCode
 from lintel.extraction.errors import FileRejectedError
 from lintel.reports import states
-from lintel.reports.attempts import Attempt, ReportUnavailableError, lock_report, start_attempt
+from lintel.reports.attempts import (
+    Attempt,
+    ReportUnavailableError,
+    lock_report,
+    start_attempt,
+    store_report_text,
+)
 from lintel.reports.models import Report, ReportState
 from lintel.reports.parsing import OcrQueueRequiredError, ParseResult, Progress, parse_pdf
 
@@ -28,12 +34,16 @@ async def parse_report(context: Context, *, report_id: UUID) -> None:
     with suppress(ReportUnavailableError):
         attempt = await start_attempt(context, report_id)
         try:
-            await attempt.store_result(await _parse_with_heartbeat(attempt))
+            result = await _parse_with_heartbeat(attempt)
+            await attempt.store_result(result)
         except OcrQueueRequiredError:
             await attempt.move_to_ocr_queue()
         except Exception as error:
             await attempt.store_failure(_get_error_code(error))
             logger.exception("Parse of report_id=%s failed", report_id)
+        else:
+            # The findings need not wait for search, whose scheduled task covers a crash here.
+            await store_report_text(context, report_id, result.pages)
 
 
 async def requeue_stuck_reports(context: Context) -> None:

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from lintel.ai.schemas import Priority
+from lintel.ai.schemas import Priority, Trade
 from lintel.core.cost_range import validate_cost_range
 from lintel.core.errors import ApiError, ErrorCode
 from lintel.core.events import Resource
@@ -28,8 +28,21 @@ from lintel.sync.write import Write
 PRIORITY_RANK = case(
     {priority: rank for rank, priority in enumerate(Priority)}, value=Finding.priority
 )
-# Most urgent first, then in the order of the report.
-FINDING_ORDER = (PRIORITY_RANK, Finding.position, Finding.created_at, Finding.id)
+# Fire, shock and gas hazards come before other safety findings, such as a trip hazard.
+ACUTE_HAZARD_TRADES = (
+    Trade.ELECTRICIAN,
+    Trade.HVAC_TECHNICIAN,
+    Trade.PLUMBER,
+    Trade.CHIMNEY_SPECIALIST,
+)
+IS_ACUTE_HAZARD = (Finding.priority == Priority.SAFETY) & Finding.trade.in_(ACUTE_HAZARD_TRADES)
+FINDING_ORDER = (
+    PRIORITY_RANK,
+    IS_ACUTE_HAZARD.desc(),
+    Finding.position,
+    Finding.created_at,
+    Finding.id,
+)
 
 
 async def list_findings(
