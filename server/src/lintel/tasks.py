@@ -26,7 +26,7 @@ QUEUED_TASKS: dict[TaskName, TaskFunction] = {
 
 SCHEDULED_TASKS: dict[TaskFunction, BaseSchedule] = {
     report_tasks.requeue_stuck_reports: schedule(timedelta(seconds=30)),
-    search_tasks.requeue_unindexed_documents: crontab(minute="*/5"),
+    search_tasks.requeue_unindexed_documents: schedule(timedelta(minutes=1)),
     auth_tasks.delete_expired_tokens: crontab(minute=0),
     document_tasks.delete_orphan_files: crontab(minute=30),
     valuation_tasks.add_monthly_estimates: crontab(hour=12, minute=0),

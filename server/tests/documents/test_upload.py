@@ -41,7 +41,7 @@ async def test_image_type_ignores_file_name(client, home, image_format, expected
     ("file_name", "expected_name"),
     [
         ("Re%C3%A7u%20toiture.pdf", "Reçu toiture.pdf"),
-        ("50% deposit.pdf", "50% deposit.pdf"),
+        ("50%deposit.pdf", "50%deposit.pdf"),
         ("a%00b.pdf", "ab.pdf"),
         (" ", "Receipt"),
         pytest.param("x" * 300, "x" * 200, id="too long"),
@@ -51,6 +51,12 @@ async def test_name_defaults_to_file_name(client, home, file_name, expected_name
     response = await post_document(client, home, file_name=file_name, type="receipt")
 
     assert response.json()["name"] == expected_name
+
+
+async def test_empty_form_fields_count_as_absent(client, home):
+    document = (await post_document(client, home, projectId="", name="")).json()
+
+    assert (document["projectId"], document["name"]) == (None, "upload.pdf")
 
 
 async def test_scan_is_stored_as_one_pdf(client, home, context):

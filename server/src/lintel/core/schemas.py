@@ -7,10 +7,10 @@ from uuid import UUID
 from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
+from lintel.ai.schemas import MAX_TITLE_LENGTH
 from lintel.core.errors import ErrorCode
 
 MAX_DOLLARS = 999_999_999
-MAX_TITLE_LENGTH = 120
 MAX_SHORT_TEXT_LENGTH = 200
 MAX_LONG_TEXT_LENGTH = 10_000
 

@@ -1,3 +1,4 @@
+from contextlib import suppress
 from dataclasses import asdict
 from urllib.parse import unquote
 from uuid import UUID
@@ -77,5 +78,7 @@ def _record_attachment(write: Write, project: Project, document: Document) -> No
 
 
 def _clean_file_name(file_name: str) -> str:
-    # React Native percent-encodes the file name of a multipart part.
-    return unquote(file_name).replace("\0", "").strip()[:MAX_SHORT_TEXT_LENGTH]
+    # React Native percent-encodes a part's file name. Another client may send a literal "%".
+    with suppress(UnicodeDecodeError):
+        file_name = unquote(file_name, errors="strict")
+    return file_name.replace("\0", "").strip()[:MAX_SHORT_TEXT_LENGTH]

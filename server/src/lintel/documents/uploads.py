@@ -47,8 +47,10 @@ async def read_upload_form(request: Request) -> AsyncIterator[DocumentCreate]:
 
 
 def _validate_form(form: FormData) -> DocumentCreate:
+    # An empty field counts as absent, as it does in a form that FastAPI reads.
+    fields = {name: value for name, value in form.items() if value != ""}
     try:
-        return DocumentCreate.model_validate({**form, "file": form.getlist("file")})
+        return DocumentCreate.model_validate({**fields, "file": form.getlist("file")})
     except ValidationError as error:
         raise RequestValidationError(error.errors()) from error
 
