@@ -18,6 +18,7 @@ def render_snippet(*texts, query):
         ("Waterproof deck", "roof", "Waterproof deck"),
         ("Caf\u00e9 doors", "cafe", "[Caf\u00e9] doors"),
         ("Cafe\u0301 doors", "caf\u00e9", "[Cafe\u0301] doors"),
+        ("Jøtul stove", "jotul", "[Jøtul] stove"),
         ("Bought at Lowe's", "lowes", "Bought at [Lowe's]"),
         ("<b>Sump</b> & pump", "sump pump", "<b>[Sump]</b> & [pump]"),
         ("First line\n\n  second line", "second", "First line [second] line"),

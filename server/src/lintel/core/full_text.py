@@ -6,6 +6,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 # Combining accents and apostrophes, as a pattern that both PostgreSQL and Python read.
 IGNORED_CHARACTER_PATTERN = r"[\u0300-\u036f\u0027\u2019]"
+# Letters that Unicode normalization does not decompose.
+REPLACEMENT_BY_LETTER = {"æ": "ae", "đ": "d", "ł": "l", "ø": "o", "œ": "oe", "ß": "ss"}
 # PostgreSQL refuses a tsvector over 1 MB, which would fail the row's INSERT.
 MAX_INDEXED_LENGTH = 50_000
 
@@ -22,8 +24,10 @@ def create_search_index(table_name: str) -> Index:
 
 
 def _build_vector_sql(column: str) -> str:
-    decomposed = f"normalize(coalesce({column}, ''), NFKD)"
+    decomposed = f"lower(normalize(coalesce({column}, ''), NFKD))"
     unaccented = f"regexp_replace({decomposed}, '{IGNORED_CHARACTER_PATTERN}', '', 'g')"
+    for letter, replacement in REPLACEMENT_BY_LETTER.items():
+        unaccented = f"replace({unaccented}, '{letter}', '{replacement}')"
     # PostgreSQL's parser would otherwise read `roof_quote.pdf` and `hot/cold` as single tokens.
     words = rf"regexp_replace({unaccented}, '[\W_]+', ' ', 'g')"
     return f"to_tsvector('simple', left({words}, {MAX_INDEXED_LENGTH}))"

@@ -5,9 +5,10 @@ import unicodedata
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from lintel.core.full_text import IGNORED_CHARACTER_PATTERN
+from lintel.core.full_text import IGNORED_CHARACTER_PATTERN, REPLACEMENT_BY_LETTER
 
 IGNORED_CHARACTER = re.compile(IGNORED_CHARACTER_PATTERN)
+LETTER_TRANSLATION = str.maketrans(REPLACEMENT_BY_LETTER)
 WORD = re.compile(rf"[^\W_](?:[^\W_]|{IGNORED_CHARACTER_PATTERN})*")
 MIN_PLURAL_LENGTH = 4
 
@@ -29,7 +30,8 @@ class Term:
 
 
 def normalize_text(text: str) -> str:
-    return IGNORED_CHARACTER.sub("", unicodedata.normalize("NFKD", text)).lower()
+    decomposed = unicodedata.normalize("NFKD", text).lower()
+    return IGNORED_CHARACTER.sub("", decomposed).translate(LETTER_TRANSLATION)
 
 
 def parse_terms(query: str) -> list[Term]:
