@@ -18,3 +18,10 @@ def test_negative_cost_is_invalid():
 def test_text_that_is_blank_or_has_a_nul_character_is_invalid(text):
     with pytest.raises(ValidationError, match="should match pattern"):
         IdeaReply(reply=text)
+
+
+def test_validation_error_omits_the_input():
+    with pytest.raises(ValidationError) as error:
+        IdeaReply(reply="12 Oak Street\x00")
+
+    assert "Oak" not in str(error.value)

@@ -1,7 +1,9 @@
 import re
+import traceback
 
 import pytest
 
+from dev.mail_server import DirectoryHandler
 from lintel.core.mail import MailError
 from tests.auth.requests import confirm_reset, request_reset
 
@@ -56,6 +58,19 @@ async def test_mail_is_not_sent_in_cleartext_when_starttls_is_required(
 
     with pytest.raises(MailError, match="STARTTLS extension not supported"):
         await receive_mails()
+
+
+async def test_error_of_refused_mail_omits_recipient(client, receive_mails, monkeypatch):
+    async def refuse_recipient(*_):
+        return "550 owner@example.com is unknown"
+
+    monkeypatch.setattr(DirectoryHandler, "handle_RCPT", refuse_recipient, raising=False)
+    await request_reset(client)
+
+    with pytest.raises(MailError, match="SMTPRecipientsRefused") as error:
+        await receive_mails()
+
+    assert "owner@example.com" not in "".join(traceback.format_exception(error.value))
 
 
 async def test_missing_smtp_host_is_logged(client, task_queue, context, caplog):

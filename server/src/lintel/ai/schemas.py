@@ -61,7 +61,13 @@ class AnalysisProvider(StrEnum):
 class AiSchema(BaseModel):
     """Accepts snake_case and camelCase, so that an API response can embed a subclass."""
 
-    model_config = ConfigDict(frozen=True, alias_generator=to_camel, validate_by_name=True)
+    model_config = ConfigDict(
+        frozen=True,
+        alias_generator=to_camel,
+        validate_by_name=True,
+        # The input holds report text, which must stay out of logs.
+        hide_input_in_errors=True,
+    )
 
 
 class CostRange(AiSchema):

@@ -55,5 +55,8 @@ async def send_mail(
         await FastMail(config).send_message(
             message, plain_template=f"{template_name}.txt", html_template=f"{template_name}.html"
         )
-    except (ConnectionErrors, SMTPException) as error:
+    except ConnectionErrors as error:
         raise MailError(f"SMTP_HOST={settings.smtp_host} failed: {error}") from error
+    except SMTPException as error:
+        # A refusal quotes `recipient`, which must stay out of logs.
+        raise MailError(f"SMTP_HOST={settings.smtp_host} failed: {type(error).__name__}") from None
