@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager
 import pytest
 from httpx import AsyncClient
 
+from lintel.auth.sessions import end_all_sessions
 from lintel.core.events import get_report_channel
 from lintel.live import report_progress
 
@@ -75,6 +76,19 @@ async def test_stream_ends_when_its_token_expires(
 
     async with open_events(queued_report) as events:
         assert {event["state"] async for event in events} == {"queued"}
+
+
+async def test_stream_of_revoked_session_gets_no_more_events(
+    open_events, user, queued_report, task_queue, context
+):
+    async with open_events(queued_report) as events:
+        await anext(events)
+        async with context.database.begin() as session:
+            await end_all_sessions(session, user_id=user.id)
+        await task_queue.enqueue("parse_report", report_id=queued_report.id)
+        await task_queue.run_tasks(context)
+
+        assert [event async for event in events] == []
 
 
 async def test_idle_stream_holds_no_database_connection(open_events, queued_report, context):
