@@ -1,7 +1,7 @@
 import pytest
 
 from tests.api_requests import get_error
-from tests.auth.requests import build_headers, get_account, log_in, refresh_tokens, sign_up
+from tests.auth.requests import build_headers, list_homes, log_in, refresh_tokens, sign_up
 
 
 @pytest.fixture
@@ -29,7 +29,7 @@ async def test_change_returns_working_tokens(client, tokens):
     assert (await refresh_tokens(client, new_tokens)).status_code == 200
 
 
-@pytest.mark.parametrize("use_tokens", [get_account, refresh_tokens])
+@pytest.mark.parametrize("use_tokens", [list_homes, refresh_tokens])
 async def test_change_revokes_tokens_of_other_devices(client, tokens, use_tokens):
     other_tokens = (await log_in(client)).json()
 
@@ -41,7 +41,7 @@ async def test_change_revokes_tokens_of_other_devices(client, tokens, use_tokens
 async def test_change_keeps_other_users_signed_in(client, tokens, other_client):
     await change_password(client, tokens)
 
-    assert (await other_client.get("/account")).status_code == 200
+    assert (await other_client.get("/homes")).status_code == 200
 
 
 async def test_change_queues_notification_mail(client, tokens, task_queue):

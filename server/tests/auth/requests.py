@@ -29,8 +29,8 @@ async def confirm_reset(client, code, email=EMAIL, password="second-password"):
     return await client.post("/auth/password-reset/confirm", json=body)
 
 
-async def get_account(client, tokens):
-    return await client.get("/account", headers=build_headers(tokens))
+async def list_homes(client, tokens):
+    return await client.get("/homes", headers=build_headers(tokens))
 
 
 def build_headers(tokens):

@@ -8,7 +8,7 @@ from lintel.auth.models import PasswordResetCode
 from lintel.auth.tasks import delete_expired_tokens
 from tests.auth.requests import (
     confirm_reset,
-    get_account,
+    list_homes,
     log_in,
     refresh_tokens,
     request_reset,
@@ -37,10 +37,10 @@ async def test_reset_replaces_password(client, obtain_reset_code, password, expe
 async def test_reset_signs_user_in(client, obtain_reset_code):
     response = await confirm_reset(client, await obtain_reset_code())
 
-    assert (await get_account(client, response.json())).status_code == 200
+    assert (await list_homes(client, response.json())).status_code == 200
 
 
-@pytest.mark.parametrize("use_tokens", [get_account, refresh_tokens])
+@pytest.mark.parametrize("use_tokens", [list_homes, refresh_tokens])
 async def test_reset_revokes_earlier_tokens(client, tokens, obtain_reset_code, use_tokens):
     await confirm_reset(client, await obtain_reset_code())
 

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from lintel.auth.models import LoginSession, User
 from lintel.auth.tasks import delete_expired_tokens
 from tests.api_requests import get_error
-from tests.auth.requests import get_account, log_in, log_out, refresh_tokens, sign_up
+from tests.auth.requests import list_homes, log_in, log_out, refresh_tokens, sign_up
 
 OTHER_KEY = jwt.Key.from_secret("another-secret-with-at-least-32-characters", "HS256")
 
@@ -17,7 +17,7 @@ async def test_expired_access_token_is_refused(client, settings):
     settings.access_token_lifetime_seconds = -1
     tokens = (await sign_up(client)).json()
 
-    response = await get_account(client, tokens)
+    response = await list_homes(client, tokens)
 
     assert get_error(response) == (401, "unauthorized")
 
@@ -26,7 +26,7 @@ async def test_expired_access_token_is_refused(client, settings):
 async def test_access_token_without_server_signature_is_refused(client, tokens, key, algorithm):
     claims = jwt.decode(tokens["accessToken"], options={"verify_signature": False})
 
-    response = await get_account(client, {"accessToken": jwt.encode(claims, key, algorithm)})
+    response = await list_homes(client, {"accessToken": jwt.encode(claims, key, algorithm)})
 
     assert response.status_code == 401
 
@@ -34,7 +34,7 @@ async def test_access_token_without_server_signature_is_refused(client, tokens, 
 async def test_refresh_returns_working_access_token(client, tokens):
     new_tokens = (await refresh_tokens(client, tokens)).json()
 
-    assert (await get_account(client, new_tokens)).status_code == 200
+    assert (await list_homes(client, new_tokens)).status_code == 200
 
 
 async def test_refresh_token_is_stored_as_hash(tokens, context):
@@ -88,7 +88,7 @@ async def test_unknown_refresh_token_is_refused(client, refresh_token):
     assert (await refresh_tokens(client, {"refreshToken": refresh_token})).status_code == 401
 
 
-@pytest.mark.parametrize("use_tokens", [get_account, refresh_tokens])
+@pytest.mark.parametrize("use_tokens", [list_homes, refresh_tokens])
 async def test_logout_revokes_tokens(client, tokens, use_tokens):
     await log_out(client, tokens)
 

@@ -8,15 +8,21 @@ from sqlalchemy import select, update
 from lintel.auth import service
 from lintel.auth.models import User
 from tests.api_requests import get_error
-from tests.auth.requests import get_account, log_in, sign_up
+from tests.auth.requests import list_homes, log_in, sign_up
 
 
-async def test_sign_up_returns_access_token_of_new_user(client):
+async def test_sign_up_returns_new_user(client):
     response = await sign_up(client, "new@example.com")
 
-    account = (await get_account(client, response.json())).json()
+    user = response.json()["user"]
     assert response.status_code == 201
-    assert (account["email"], account["hasPassword"]) == ("new@example.com", True)
+    assert (user["email"], user["hasPassword"]) == ("new@example.com", True)
+
+
+async def test_sign_up_returns_working_access_token(client):
+    tokens = (await sign_up(client)).json()
+
+    assert (await list_homes(client, tokens)).status_code == 200
 
 
 async def test_sign_up_refuses_email_that_differs_only_in_case(client):

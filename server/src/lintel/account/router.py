@@ -6,15 +6,10 @@ from lintel.account import service
 from lintel.account.schemas import PasswordUpdate
 from lintel.auth.dependencies import CurrentUser
 from lintel.auth.rate_limits import limit_password_attempts
-from lintel.auth.schemas import SessionRead, UserRead
+from lintel.auth.schemas import SessionRead
 from lintel.core.dependencies import AppContext, Session
 
 router = APIRouter(prefix="/account", tags=["account"])
-
-
-@router.get("")
-async def get_account(user: CurrentUser) -> UserRead:
-    return UserRead.model_validate(user)
 
 
 @router.post("/password")

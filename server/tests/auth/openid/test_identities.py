@@ -1,5 +1,5 @@
 from tests.api_requests import get_error
-from tests.auth.requests import confirm_reset, get_account, sign_up
+from tests.auth.requests import confirm_reset, sign_up
 
 
 async def test_provider_is_null_when_not_configured(client):
@@ -24,12 +24,10 @@ async def test_login_is_refused_when_no_provider_is_configured(log_in_with_openi
     assert (await log_in_with_openid()).json()["code"] == "openid_failed"
 
 
-async def test_first_login_creates_user_without_password(client, log_in_with_openid):
-    tokens = (await log_in_with_openid(email="New@Example.com")).json()
+async def test_first_login_creates_user_without_password(log_in_with_openid):
+    user = (await log_in_with_openid(email="New@Example.com")).json()["user"]
 
-    account = (await get_account(client, tokens)).json()
-
-    assert (account["email"], account["hasPassword"]) == ("new@example.com", False)
+    assert (user["email"], user["hasPassword"]) == ("new@example.com", False)
 
 
 async def test_identity_keeps_its_user_when_email_claim_changes(log_in_with_openid):
