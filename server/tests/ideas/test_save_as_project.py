@@ -22,6 +22,17 @@ async def test_project_is_an_idea_with_the_chosen_range(send_message, save_idea)
     assert (project["status"], project["estLow"], project["estHigh"]) == ("ideas", 9000, 14_000)
 
 
+@pytest.mark.parametrize("body", [None, {}, {"approachIndex": None}])
+async def test_project_without_a_chosen_approach_has_the_whole_range(
+    client, conversation_url, send_message, body
+):
+    await send_message("A deck")
+
+    project = (await client.post(f"{conversation_url}/project", json=body)).json()
+
+    assert (project["estLow"], project["estHigh"]) == (5000, 14_000)
+
+
 async def test_notes_hold_the_scope_and_the_chosen_approach(send_message, save_idea):
     await send_message("A deck")
 

@@ -27,18 +27,13 @@ class MessageRequest:
     idempotency_key: str | None
     client_id: str | None
 
-    @property
-    def record_key(self) -> str | None:
-        """Scoped to the conversation, so that a recorded key implies a reply stored in it."""
-        return f"{self.conversation_id} {self.idempotency_key}" if self.idempotency_key else None
-
 
 async def send_message(context: Context, request: MessageRequest) -> ReplyRead:
     """Store the message and its reply together, so that a failure stores nothing."""
     sent_at = get_current_time()
     async with context.database.begin() as session:
         conversation = await _lock_conversation(session, request)
-        if await find_record(session, user_id=request.user_id, key=request.record_key):
+        if await find_record(session, user_id=request.user_id, key=request.idempotency_key):
             return _get_latest_reply(conversation)
     history = _get_history(conversation)
 
@@ -47,7 +42,7 @@ async def send_message(context: Context, request: MessageRequest) -> ReplyRead:
 
     async with context.database.begin() as session:
         conversation = await _lock_conversation(session, request)
-        if await find_record(session, user_id=request.user_id, key=request.record_key):
+        if await find_record(session, user_id=request.user_id, key=request.idempotency_key):
             return _get_latest_reply(conversation)
         if len(conversation.messages) != len(history):
             detail = f"Conversation id={conversation.id} got another message during this request"
@@ -78,22 +73,21 @@ def _get_history(conversation: IdeaConversation) -> list[ChatMessage]:
 def _append_exchange(
     conversation: IdeaConversation, text: str, sent_at: datetime, reply: IdeaReply
 ) -> None:
+    replied_at = get_current_time()
     conversation.messages = [
         *conversation.messages,
         MessageRead(role="user", text=text, at=sent_at).model_dump(mode="json"),
-        MessageRead(role="assistant", text=reply.reply, at=get_current_time()).model_dump(
-            mode="json"
-        ),
+        MessageRead(role="assistant", text=reply.reply, at=replied_at).model_dump(mode="json"),
     ]
     title = reply.proposal.title if reply.proposal else reply.idea_title
     conversation.title = title or conversation.title or text[:MAX_TITLE_LENGTH]
     conversation.proposal = reply.proposal.model_dump() if reply.proposal else None
     conversation.suggested_replies = reply.suggested_replies
-    conversation.updated_at = get_current_time()
+    conversation.updated_at = replied_at
 
 
 def _record_request(context: Context, session: Transaction, request: MessageRequest) -> None:
-    add_record(session, user_id=request.user_id, key=request.record_key, result_id=None)
+    add_record(session, user_id=request.user_id, key=request.idempotency_key, result_id=None)
     publisher = ChangePublisher(
         session=session, redis=context.redis, user_id=request.user_id, client_id=request.client_id
     )

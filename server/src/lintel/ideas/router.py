@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from http import HTTPStatus
 from uuid import UUID
 
@@ -26,10 +25,10 @@ from lintel.sync.dependencies import ClientId, IdempotencyKey
 router = APIRouter(prefix="/ideas", tags=["ideas"])
 
 
-@router.get("", response_model=list[ConversationRead])
+@router.get("")
 async def list_conversations(
     user: CurrentUser, session: Session, home_id: HomeIdFilter
-) -> Sequence[IdeaConversation]:
+) -> list[ConversationRead]:
     return await service.list_conversations(session, user_id=user.id, home_id=home_id)
 
 
@@ -75,6 +74,7 @@ async def send_message(
     "/{conversation_id}/project", response_model=ProjectRead, status_code=HTTPStatus.CREATED
 )
 async def save_as_project(
-    write: ProjectWrite, conversation: OwnedConversation, body: IdeaProjectCreate
+    write: ProjectWrite, conversation: OwnedConversation, body: IdeaProjectCreate | None = None
 ) -> Project:
-    return await service.save_as_project(write, conversation, approach_index=body.approach_index)
+    approach_index = body.approach_index if body else None
+    return await service.save_as_project(write, conversation, approach_index=approach_index)

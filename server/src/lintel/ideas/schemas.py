@@ -21,7 +21,7 @@ class MessageCreate(Schema):
 
 class IdeaProjectCreate(Schema):
     approach_index: NonNegativeInt | None = Field(
-        default=None, description="Null saves the idea without a cost range"
+        default=None, description="Null saves the proposal's whole range, if there is a proposal"
     )
 
 

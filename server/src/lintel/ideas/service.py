@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -6,11 +5,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from lintel.ai.schemas import AnalysisProvider, Approach, Proposal
 from lintel.core.errors import ApiError, ErrorCode
 from lintel.core.events import Resource
+from lintel.core.lists import fetch_list
 from lintel.core.ownership import select_owned
 from lintel.core.schemas import MAX_LONG_TEXT_LENGTH
 from lintel.homes.models import Home
 from lintel.ideas.models import IdeaConversation
-from lintel.ideas.schemas import ConversationCreate
+from lintel.ideas.schemas import ConversationCreate, ConversationRead
 from lintel.projects.models import Project, ProjectStatus
 from lintel.projects.schemas import ProjectCreate
 from lintel.projects.service import create_project
@@ -19,10 +19,10 @@ from lintel.sync.write import Write
 
 async def list_conversations(
     session: AsyncSession, *, user_id: UUID, home_id: UUID | None
-) -> Sequence[IdeaConversation]:
+) -> list[ConversationRead]:
     query = select_owned(IdeaConversation, user_id, home_id=home_id)
     query = query.order_by(IdeaConversation.updated_at.desc(), IdeaConversation.id)
-    return (await session.scalars(query)).all()
+    return await fetch_list(session, query, ConversationRead)
 
 
 async def create_conversation(
@@ -64,20 +64,22 @@ def _build_project_body(
     body = ProjectCreate(
         home_id=conversation.home_id, title=conversation.title, status=ProjectStatus.IDEAS
     )
-    if approach_index is None:
-        return body
     proposal = Proposal.model_validate(conversation.proposal) if conversation.proposal else None
-    if proposal is None or approach_index >= len(proposal.approaches):
+    if approach_index is not None and not (proposal and approach_index < len(proposal.approaches)):
         raise ApiError(
             ErrorCode.INVALID_REQUEST, f"approachIndex={approach_index} names no proposed approach"
         )
-    approach = proposal.approaches[approach_index]
-    body.est_low, body.est_high = approach.cost_low, approach.cost_high
-    body.notes = _format_notes(proposal.scope, approach)[:MAX_LONG_TEXT_LENGTH]
+    if proposal:
+        approach = None if approach_index is None else proposal.approaches[approach_index]
+        cost_range = approach or proposal
+        body.est_low, body.est_high = cost_range.cost_low, cost_range.cost_high
+        body.notes = _format_notes(proposal.scope, approach)[:MAX_LONG_TEXT_LENGTH]
     return body
 
 
-def _format_notes(scope: str, approach: Approach) -> str:
+def _format_notes(scope: str, approach: Approach | None) -> str:
+    if approach is None:
+        return scope
     pros = [f"Pro: {text}" for text in approach.pros]
     cons = [f"Con: {text}" for text in approach.cons]
     return "\n".join([scope, "", f"Approach: {approach.title}", *pros, *cons])
