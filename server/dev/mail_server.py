@@ -1,14 +1,12 @@
 """A loopback SMTP server that prints and stores each message instead of relaying it."""
 
 import json
-import signal
 import time
 from collections.abc import Iterator
-from contextlib import contextmanager, suppress
+from contextlib import contextmanager
 from email import message_from_bytes, policy
 from email.message import Message
 from pathlib import Path
-from typing import Annotated
 
 import typer
 from aiosmtpd import handlers
@@ -51,12 +49,3 @@ def run_mail_server(*, port: int, directory: Path) -> Iterator[None]:
         yield
     finally:
         controller.stop()
-
-
-def main(port: Annotated[int, typer.Option()], directory: Annotated[Path, typer.Option()]) -> None:
-    with run_mail_server(port=port, directory=directory), suppress(KeyboardInterrupt):
-        signal.pause()
-
-
-if __name__ == "__main__":
-    typer.run(main)

@@ -10,13 +10,13 @@ from reportlab.lib.pagesizes import LETTER
 from reportlab.lib.styles import ParagraphStyle
 from reportlab.platypus import SimpleDocTemplate
 
-from dev.samples.photos import encode_jpeg
 from dev.samples.typesetting import (
     HEADING,
     TITLE,
     create_details_table,
     create_paragraph,
 )
+from lintel.extraction.images import encode_jpeg
 
 BANNER_COLORS = {
     "quote": "#1d4ed8",

@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from uuid import UUID
 
 from fastapi import APIRouter, Depends
@@ -15,8 +14,8 @@ from lintel.valuation.schemas import EstimateCreate, EstimateRead
 router = APIRouter(prefix="/homes/{home_id}", tags=["valuation"])
 
 
-@router.get("/estimates", response_model=list[EstimateRead])
-async def list_estimates(home: OwnedHome, session: Session) -> Sequence[ValueEstimate]:
+@router.get("/estimates")
+async def list_estimates(home: OwnedHome, session: Session) -> list[EstimateRead]:
     return await service.list_estimates(session, home=home)
 
 

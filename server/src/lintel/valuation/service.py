@@ -11,6 +11,7 @@ from lintel.core.clock import get_current_time
 from lintel.core.context import Context
 from lintel.core.errors import ApiError, ErrorCode
 from lintel.core.events import ChangePublisher, Resource
+from lintel.core.lists import fetch_list
 from lintel.core.ownership import get_owned, lock_owned_rows
 from lintel.homes.models import Home
 from lintel.valuation.address import parse_address
@@ -18,15 +19,15 @@ from lintel.valuation.basis import load_estimate_basis, load_home_market
 from lintel.valuation.formula import calculate_home_value
 from lintel.valuation.market import MarketSource
 from lintel.valuation.models import ValueEstimate
-from lintel.valuation.schemas import EstimateBasis
+from lintel.valuation.schemas import EstimateBasis, EstimateRead
 
 
-async def list_estimates(session: AsyncSession, *, home: Home) -> Sequence[ValueEstimate]:
+async def list_estimates(session: AsyncSession, *, home: Home) -> list[EstimateRead]:
     """Return the history, oldest first. It is hidden, not deleted, while there is no price."""
     if home.purchase_price is None:
         return []
     query = select(ValueEstimate).filter_by(home_id=home.id).order_by(ValueEstimate.as_of)
-    return (await session.scalars(query)).all()
+    return await fetch_list(session, query, EstimateRead)
 
 
 async def create_estimate(

@@ -29,7 +29,7 @@ class CatalogIndex:
         self.entries = [
             Entry(catalog, repair) for catalog in catalogs for repair in catalog.repairs
         ]
-        self.specificity = compute_specificity([repair for _, repair in self.entries])
+        self.specificity = _compute_specificity([repair for _, repair in self.entries])
         self.components = frozenset().union(*(repair.components for _, repair in self.entries))
         self.trades_by_professional = {
             term: catalog.trade for catalog in catalogs for term in catalog.professionals
@@ -67,7 +67,7 @@ class CatalogIndex:
             yield from reversed(spans)
 
 
-def compute_specificity(repairs: Sequence[Repair]) -> dict[str, float]:
+def _compute_specificity(repairs: Sequence[Repair]) -> dict[str, float]:
     """Return each term's inverse document frequency, from 1 if unique to 0.5 if in every repair."""
     frequencies = Counter(
         term for repair in repairs for term in repair.phrases | repair.components | repair.defects

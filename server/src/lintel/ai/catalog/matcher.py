@@ -50,19 +50,19 @@ def match_repair(
     `stated_price` and a trade that `text` recommends override the catalog's.
     """
     full_text = (text if text.startswith(title) else f"{title}. {text}")[:MAX_TEXT_LENGTH]
-    candidate = select_candidate(full_text, headings)
-    return create_match(candidate, compute_price(candidate.repair, full_text, stated_price))
+    candidate = _select_candidate(full_text, headings)
+    return _create_match(candidate, compute_price(candidate.repair, full_text, stated_price))
 
 
 def find_repair_by_title(title: str) -> RepairMatch | None:
     for catalog, repair in load_index().entries:
         if repair.title == title:
             candidate = Candidate(repair, catalog.trade, FULL_CONFIDENCE_SCORE, has_defect=True)
-            return create_match(candidate, compute_price(repair, text="", stated_price=None))
+            return _create_match(candidate, compute_price(repair, text="", stated_price=None))
     return None
 
 
-def create_match(candidate: Candidate, price: Price) -> RepairMatch:
+def _create_match(candidate: Candidate, price: Price) -> RepairMatch:
     caveat = [UNCERTAINTY_CAVEAT] if candidate.is_uncertain else []
     return RepairMatch(
         title=candidate.repair.title,
@@ -82,20 +82,20 @@ def find_related_repairs(text: str, *, limit: int) -> list[RepairMatch]:
     return list(matches_by_title.values())[:limit]
 
 
-def select_candidate(text: str, headings: Sequence[str]) -> Candidate:
+def _select_candidate(text: str, headings: Sequence[str]) -> Candidate:
     """Return the best candidate or, if it is weak, the likely trade's general repair."""
     index = load_index()
     mentions = Mentions(index, text, headings)
     candidates = score_candidates(index, mentions)
     best = max(candidates, key=lambda item: (item.has_defect, item.score), default=None)
     if best and best.has_defect and best.score >= MIN_SPECIFIC_SCORE:
-        trade = select_trade(mentions, default_trade=best.trade)
-        return best._replace(trade=trade, is_uncertain=is_uncertain(best, candidates))
-    trade = select_trade(mentions, default_trade=infer_trade(index, mentions, candidates))
+        trade = _select_trade(mentions, default_trade=best.trade)
+        return best._replace(trade=trade, is_uncertain=_is_uncertain(best, candidates))
+    trade = _select_trade(mentions, default_trade=_infer_trade(index, mentions, candidates))
     return Candidate(index.catalogs[trade].general_repair, trade, score=0, has_defect=False)
 
 
-def is_uncertain(best: Candidate, candidates: list[Candidate]) -> bool:
+def _is_uncertain(best: Candidate, candidates: list[Candidate]) -> bool:
     return best.score < MIN_CERTAIN_SCORE or any(
         candidate.has_defect and candidate.score > AMBIGUITY_RATIO * best.score
         for candidate in candidates
@@ -103,13 +103,13 @@ def is_uncertain(best: Candidate, candidates: list[Candidate]) -> bool:
     )
 
 
-def select_trade(mentions: Mentions, *, default_trade: Trade) -> Trade:
+def _select_trade(mentions: Mentions, *, default_trade: Trade) -> Trade:
     """Return `default_trade`, unless the inspector recommends only others."""
     trades = mentions.recommended_trades
     return trades[0] if trades and default_trade not in trades else default_trade
 
 
-def infer_trade(index: CatalogIndex, mentions: Mentions, candidates: list[Candidate]) -> Trade:
+def _infer_trade(index: CatalogIndex, mentions: Mentions, candidates: list[Candidate]) -> Trade:
     """Return the trade that the headings and the mentioned components point to most."""
     scores: dict[Trade, float] = defaultdict(float)
     for candidate in candidates:

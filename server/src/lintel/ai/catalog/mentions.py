@@ -29,7 +29,7 @@ class Mention(NamedTuple):
     """The noun that the term modifies, such as "gate" for "fence" in "fence gate"."""
 
 
-def compute_weight(tokens: list[str], start: int, *, is_nested: bool) -> float:
+def _compute_weight(tokens: list[str], start: int, *, is_nested: bool) -> float:
     weight = HALF_WEIGHT_POSITION / (HALF_WEIGHT_POSITION + start)
     if is_nested:
         weight *= NESTED_TERM_WEIGHT
@@ -70,7 +70,7 @@ class Mentions:
             if term in self._index.components:
                 component_end = max(component_end, end)
             if term in self._index.entry_indexes_by_subject:
-                weight = compute_weight(tokens, start, is_nested=end <= subject_end)
+                weight = _compute_weight(tokens, start, is_nested=end <= subject_end)
                 subject_end = max(subject_end, end)
                 self._add_subject(term, Mention(weight, start, head_nouns.get(end, "")))
 

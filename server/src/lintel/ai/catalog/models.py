@@ -13,19 +13,19 @@ GROUP_PREFIX = "@"
 TERM_GROUPS: dict[str, list[str]] = read_toml(DATA_DIRECTORY / "term_groups.toml")
 
 
-def expand_terms(entries: Iterable[str]) -> frozenset[str]:
-    return frozenset().union(*map(expand_term, entries))
+def _expand_terms(entries: Iterable[str]) -> frozenset[str]:
+    return frozenset().union(*map(_expand_term, entries))
 
 
 @cache
-def expand_term(entry: str) -> frozenset[str]:
+def _expand_term(entry: str) -> frozenset[str]:
     """Return the space-joined stems of `entry`, or of each member if it names a group."""
     if entry.startswith(GROUP_PREFIX):
-        return expand_terms(TERM_GROUPS[entry.removeprefix(GROUP_PREFIX)])
+        return _expand_terms(TERM_GROUPS[entry.removeprefix(GROUP_PREFIX)])
     return frozenset([" ".join(tokenize_text(entry))])
 
 
-Terms = Annotated[frozenset[str], AfterValidator(expand_terms)]
+Terms = Annotated[frozenset[str], AfterValidator(_expand_terms)]
 
 
 class Repair(CostRange):

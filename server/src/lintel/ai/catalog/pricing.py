@@ -36,13 +36,13 @@ def find_count(text: str, plural_nouns: list[str]) -> int | None:
     """Return the first count of one of `plural_nouns`, as in "three cracked windows"."""
     words = WORD_PATTERN.findall(text.lower())
     for index, word in enumerate(words):
-        count = parse_count(word, previous_word=words[index - 1] if index else None)
-        if count and starts_with_noun(words[index + 1 :], plural_nouns):
+        count = _parse_count(word, previous_word=words[index - 1] if index else None)
+        if count and _starts_with_noun(words[index + 1 :], plural_nouns):
             return count
     return None
 
 
-def parse_count(word: str, *, previous_word: str | None) -> int | None:
+def _parse_count(word: str, *, previous_word: str | None) -> int | None:
     # A numeral can also identify something: "5 Exterior doors", "bedroom 2 windows".
     is_identifier = previous_word is None or previous_word in LANGUAGE.identifier_words
     if word in COUNTS_BY_NUMERAL and not is_identifier:
@@ -50,7 +50,7 @@ def parse_count(word: str, *, previous_word: str | None) -> int | None:
     return LANGUAGE.count_words.get(word)
 
 
-def starts_with_noun(words: list[str], plural_nouns: list[str]) -> bool:
+def _starts_with_noun(words: list[str], plural_nouns: list[str]) -> bool:
     for word in words[: MAX_MODIFIER_COUNT + 1]:
         if word in plural_nouns:
             return True

@@ -33,10 +33,10 @@ class Candidate(NamedTuple):
 
 
 def score_candidates(index: CatalogIndex, mentions: Mentions) -> list[Candidate]:
-    return [score_entry(index, entry, mentions) for entry in index.find_entries(mentions.subjects)]
+    return [_score_entry(index, entry, mentions) for entry in index.find_entries(mentions.subjects)]
 
 
-def score_entry(index: CatalogIndex, entry: Entry, mentions: Mentions) -> Candidate:
+def _score_entry(index: CatalogIndex, entry: Entry, mentions: Mentions) -> Candidate:
     catalog, repair = entry
     scores = []
     has_defect = False
@@ -45,20 +45,20 @@ def score_entry(index: CatalogIndex, entry: Entry, mentions: Mentions) -> Candid
             scores.append(mention.weight * index.specificity[term] * PHRASE_WEIGHT)
             has_defect = True
         elif term in repair.components:
-            defect_score = score_defects(index, repair, mentions, mention.position)
-            weight = compute_component_weight(repair, mention)
+            defect_score = _score_defects(index, repair, mentions, mention.position)
+            weight = _compute_component_weight(repair, mention)
             scores.append(weight * (index.specificity[term] + defect_score))
             has_defect = has_defect or defect_score > 0
-    score = combine_scores(scores) * compute_context_factor(entry, mentions)
+    score = _combine_scores(scores) * _compute_context_factor(entry, mentions)
     return Candidate(repair, catalog.trade, score, has_defect)
 
 
-def compute_component_weight(repair: Repair, mention: Mention) -> float:
+def _compute_component_weight(repair: Repair, mention: Mention) -> float:
     is_modifier = mention.head_noun and mention.head_noun not in repair.defects
     return mention.weight * (MODIFIER_WEIGHT if is_modifier else 1)
 
 
-def score_defects(
+def _score_defects(
     index: CatalogIndex, repair: Repair, mentions: Mentions, component_position: int
 ) -> float:
     scores = []
@@ -67,11 +67,11 @@ def score_defects(
         distance = min([abs(position - component_position) for position in positions])
         penalty = distance / HALF_WEIGHT_DISTANCE + positions[0] / HALF_WEIGHT_DEFECT_POSITION
         scores.append(index.specificity[term] / (1 + penalty))
-    score = combine_scores(scores) / (1 + len(repair.defects) / HALF_WEIGHT_DEFECT_COUNT)
+    score = _combine_scores(scores) / (1 + len(repair.defects) / HALF_WEIGHT_DEFECT_COUNT)
     return max(score, UNLISTED_DEFECT_SCORE) if repair.is_catch_all else score
 
 
-def compute_context_factor(entry: Entry, mentions: Mentions) -> float:
+def _compute_context_factor(entry: Entry, mentions: Mentions) -> float:
     factor = 1.0
     if entry.repair.contexts & mentions.terms:
         factor += CONTEXT_BONUS
@@ -84,7 +84,7 @@ def compute_context_factor(entry: Entry, mentions: Mentions) -> float:
     return factor
 
 
-def combine_scores(scores: list[float]) -> float:
+def _combine_scores(scores: list[float]) -> float:
     """Count the best score in full and the others in part, so that a long text has no advantage."""
     best_score = max(scores, default=0.0)
     return best_score + SECONDARY_TERM_WEIGHT * (sum(scores) - best_score)
