@@ -83,3 +83,23 @@ test('search finds a word inside a photographed receipt', async ({
 
   await expect(phone.getHeading('Saturday run')).toBeVisible();
 });
+
+test('a double tap zooms a photo', async ({ phone, page, account, home }) => {
+  const file = await renderPhoto(page, RECEIPT_HTML);
+  await account.uploadDocument({
+    homeId: home.id,
+    type: 'photo',
+    name: 'Attic',
+    file,
+  });
+  await phone.signIn(account);
+  await phone.openTab('Documents');
+  await phone.pressButtons(/^Attic/);
+
+  await phone.getField('Attic').dblclick();
+
+  await expect(phone.getField('Attic')).toHaveCSS(
+    'transform',
+    'matrix(2.5, 0, 0, 2.5, 0, 0)',
+  );
+});

@@ -16,6 +16,13 @@ test('a 12-page report moves from queued through parsing to ready', async ({
   phone,
   page,
 }) => {
+  await phone.waitForHome();
+  // A refetch of the list could skip a state, so those requests stay pending.
+  await page.route('**/api/reports', async route => {
+    if (route.request().method() === 'POST') {
+      await route.continue();
+    }
+  });
   // Each state lasts too briefly for polling, so the page records them.
   await page.evaluate(`
     window.importStates = new Set();

@@ -96,7 +96,7 @@ test('search', async ({ phone, capture, captureLoaded, captureRequest }) => {
   await captureRequest('search', '**/api/search*', () =>
     phone.fillFields({ 'Search everything': 'roof' }),
   );
-  await phone.pressButtons('Retry');
+  await phone.pressButtons(/^Only titles and names/);
   await captureLoaded('search');
   await phone.fillFields({ 'Search everything': 'zeppelin' });
   await expect(phone.getHeading('No matches')).toBeVisible();
@@ -111,4 +111,38 @@ test('account', async ({ phone, capture, captureLoaded }) => {
   await phone.goBack();
   await phone.pressButtons(/^Sync status/);
   await capture('sync-empty');
+});
+
+test('500 estimates', async ({ phone, page, capture }) => {
+  await page.route('**/estimates', async route => {
+    const latest = (await (await route.fetch()).json()).at(-1);
+    const json = Array.from({ length: 500 }, (_, index) => {
+      const mid = 425_000 + index * 160 + Math.sin(index / 25) * 6000;
+      const asOf = new Date(Date.UTC(2023, 3, 1 + index * 2.7))
+        .toISOString()
+        .slice(0, 10);
+      return { ...latest, asOf, low: mid * 0.92, high: mid * 1.08 };
+    });
+    await route.fulfill({ json });
+  });
+  await page.reload();
+  await expect(phone.getText('As of Dec 8, 2026')).toBeVisible();
+  await capture('overview-500-estimates');
+});
+
+test('200% text', async ({ phone, page, capture }) => {
+  await page.addStyleTag({ path: 'e2e/screenshots/largeText.css' });
+  await capture('large-text-overview');
+  await phone.openTab('Inspection Report');
+  await capture('large-text-report');
+  await phone.pressButtons(/Safety · /);
+  await capture('large-text-finding');
+  await phone.goBack();
+  await capture('large-text-findings');
+  await phone.openTab('Ledger');
+  await capture('large-text-ledger');
+  await phone.pressButtons(/Planned Est/);
+  await capture('large-text-project');
+  await phone.pressButtons('Add expense');
+  await capture('large-text-expense-form');
 });

@@ -20,6 +20,7 @@ export function TabTitle({
     <View>
       <View className="flex-row items-center gap-2">
         <Text
+          isInFixedHeader
           role="heading"
           variant="title"
           numberOfLines={2}
@@ -30,7 +31,7 @@ export function TabTitle({
         {children}
       </View>
       {subtitle !== '' && (
-        <Text variant="detail" tone="neutral">
+        <Text isInFixedHeader variant="detail" tone="neutral">
           {subtitle}
         </Text>
       )}

@@ -1,4 +1,3 @@
-export type { FileCache } from './cache/FileCache';
 export {
   ConnectivityProvider,
   useCanConnect,

@@ -30,7 +30,7 @@ export {
   type Option,
   type Presentation,
 } from './options';
-export { type Tone, TONES, useColors, useIsDarkMode } from './theme';
+export { TONES, useColors, useIsDarkMode } from './theme';
 export { type Action, useAction } from './useAction';
 export { useAnnouncement } from './useAnnouncement';
 export { useIsNarrowScreen } from './useIsNarrowScreen';

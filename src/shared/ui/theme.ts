@@ -1,7 +1,7 @@
 import { useColorScheme } from 'nativewind';
 import palette from './palette.json';
 
-export type Colors = typeof palette.light;
+type Colors = typeof palette.light;
 
 /** The meaning that a colored element carries. */
 export type Tone =

@@ -34,12 +34,7 @@ export function FindingSummary({
         <Text variant="detail" isAmount>
           {formatMoneyRange(finding.costLow, finding.costHigh)}
         </Text>
-        <Text
-          variant="detail"
-          tone="neutral"
-          numberOfLines={1}
-          className="flex-1"
-        >
+        <Text variant="detail" tone="neutral" className="max-w-full grow">
           {finding.location}
         </Text>
         {finding.projectId !== null && <Badge label="Tracked" tone="success" />}

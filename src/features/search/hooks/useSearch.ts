@@ -47,6 +47,6 @@ export function useSearch(text: string): Search {
     results,
     isCacheOnly,
     error: isOnline ? error : null,
-    retrySearch: refetch,
+    retrySearch: () => refetch(),
   };
 }

@@ -14,6 +14,7 @@ import {
   Footnote,
   Icon,
   IconButton,
+  Notice,
   RowsSkeleton,
   useColors,
 } from '../../../shared/ui';
@@ -93,7 +94,15 @@ export function SearchScreen(): ReactElement {
             />
           )}
         </InputBox>
-        {search.isCacheOnly && (
+        {search.error && results.length > 0 && (
+          <Notice
+            tone="caution"
+            title="Only titles and names were searched"
+            message={getErrorMessage(search.error)}
+            onPress={search.retrySearch}
+          />
+        )}
+        {search.isCacheOnly && !search.error && (
           <Footnote text="Offline, only titles and names are searched." />
         )}
       </View>

@@ -30,7 +30,7 @@ export function listValuePoints(
 }
 
 /** Returns up to five round amounts between `minimum` and `maximum`. */
-export function listTicks(minimum: number, maximum: number): number[] {
+function listTicks(minimum: number, maximum: number): number[] {
   const smallestStep = Math.max((maximum - minimum) / 4, 1);
   const magnitude = 10 ** Math.floor(Math.log10(smallestStep));
   const step =
@@ -44,19 +44,19 @@ export function listTicks(minimum: number, maximum: number): number[] {
   );
 }
 
-export interface PlotArea {
+interface PlotArea {
   left: number;
   right: number;
   top: number;
   bottom: number;
 }
 
-export interface PlottedPoint extends ValuePoint {
+interface PlottedPoint extends ValuePoint {
   x: number;
   y: number;
 }
 
-export interface ChartLayout {
+interface ChartLayout {
   points: PlottedPoint[];
   ticks: { amount: number; y: number }[];
   /** SVG `points` attributes. */

@@ -4,7 +4,7 @@ import type { TokenSource } from '../../api/TokenSource';
 import type { Document } from '../../api/types';
 import type { DownloadResponse, PlatformServices } from '../../services';
 
-export interface RemoteFile {
+interface RemoteFile {
   url: string;
   /** Sent as JSON, with POST. */
   body?: object;

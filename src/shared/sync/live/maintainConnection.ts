@@ -4,7 +4,7 @@ import { getBackoffDelayMs } from '../backoff';
 
 const TOKEN_EXPIRED_CLOSE_CODE = 4401;
 
-export interface LiveConnection {
+interface LiveConnection {
   /** Returns `close`. */
   open(accessToken: string, handlers: ConnectionHandlers): () => void;
   onMessage(data: string): void;

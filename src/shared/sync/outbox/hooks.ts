@@ -12,7 +12,7 @@ export function useSendFailure(): SendFailure | null {
   return useStore(useSession().sender.store, state => state.failure);
 }
 
-export type SyncState = 'synced' | 'pending' | 'rejected';
+type SyncState = 'synced' | 'pending' | 'rejected';
 
 export function useSyncState(resource: ListResource, rowId: string): SyncState {
   return useStore(useSession().outbox.store, state => {

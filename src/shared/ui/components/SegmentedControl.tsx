@@ -39,6 +39,7 @@ export function SegmentedControl<Value extends string>({
               )}
             >
               <Text
+                isInFixedHeader
                 variant={isNarrow ? 'badge' : 'label'}
                 tone={isSelected ? 'foreground' : 'neutral'}
               >

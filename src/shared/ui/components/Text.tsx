@@ -20,17 +20,22 @@ const VARIANT_CLASSES = {
   section: 'text-xs font-semibold uppercase tracking-wide',
 };
 
+const MAX_HEADER_FONT_SCALE = 1.25;
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_CLASSES;
   tone?: Tone;
   /** Uses tabular figures. */
   isAmount?: boolean;
+  /** Limits enlargement, so that a fixed header leaves room for the content. */
+  isInFixedHeader?: boolean;
 }
 
 export function Text({
   variant = 'body',
   tone = 'foreground',
   isAmount,
+  isInFixedHeader,
   className,
   ...props
 }: TextProps): ReactElement {
@@ -38,6 +43,9 @@ export function Text({
     <NativeText
       className={clsx(VARIANT_CLASSES[variant], TONES[tone].text, className)}
       style={isAmount ? styles.amount : undefined}
+      maxFontSizeMultiplier={
+        isInFixedHeader ? MAX_HEADER_FONT_SCALE : undefined
+      }
       {...props}
     />
   );
