@@ -9,6 +9,9 @@ import pytest
 
 from tests.account.populate import populate_account
 
+# A DELETE would remove the rows that the other requests use, so those routes run apart.
+EXCLUDE_DELETE = "--exclude-method=DELETE"
+
 
 def remove_idempotency_key(node):
     """Generated keys collide, and a repeated request would never reach its route."""
@@ -39,8 +42,7 @@ async def run_schemathesis(app, server_address, client, factory, user, tmp_path)
             f"--url=http://{server_address}",
             f"--header=Authorization: {client.headers['Authorization']}",
             "--checks=not_a_server_error,response_schema_conformance",
-            # A DELETE has no body to vary, and would remove the rows that the other requests use.
-            "--exclude-method=DELETE",
+            # The event stream stays open for as long as its report is queued.
             "--exclude-path-regex=/events$",
             *options,
             cwd=tmp_path,
@@ -51,9 +53,24 @@ async def run_schemathesis(app, server_address, client, factory, user, tmp_path)
 
 
 async def test_seeded_requests_cause_no_server_error(run_schemathesis):
-    assert await run_schemathesis("--seed=1", "--phases=fuzzing", "--max-examples=5") == 0
+    exit_code = await run_schemathesis(
+        EXCLUDE_DELETE, "--seed=1", "--phases=fuzzing", "--max-examples=5"
+    )
+
+    assert exit_code == 0
 
 
 @pytest.mark.slow
 async def test_boundary_and_random_requests_cause_no_server_error(run_schemathesis):
-    assert await run_schemathesis("--phases=coverage,fuzzing", "--max-examples=200") == 0
+    exit_code = await run_schemathesis(
+        EXCLUDE_DELETE, "--phases=coverage,fuzzing", "--max-examples=200"
+    )
+
+    assert exit_code == 0
+
+
+@pytest.mark.slow
+async def test_delete_requests_cause_no_server_error(run_schemathesis):
+    exit_code = await run_schemathesis("--include-method=DELETE", "--phases=coverage")
+
+    assert exit_code == 0
