@@ -4,14 +4,13 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from lintel.ai.schemas import ChatMessage, IdeaReply
+from lintel.ai.schemas import MAX_TITLE_LENGTH, ChatMessage, IdeaReply
 from lintel.core.clock import get_current_time
 from lintel.core.context import Context
 from lintel.core.database import Transaction
 from lintel.core.errors import ApiError, ErrorCode
 from lintel.core.events import ChangePublisher, Resource
 from lintel.core.ownership import get_owned, lock_owned_rows
-from lintel.core.schemas import MAX_TITLE_LENGTH
 from lintel.ideas.models import IdeaConversation
 from lintel.ideas.schemas import MessageRead, ReplyRead
 from lintel.sync.idempotency import add_record, find_record
