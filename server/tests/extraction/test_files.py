@@ -35,6 +35,19 @@ def test_image_type_comes_from_its_bytes(write_file, image_format, mime_type):
     assert inspect_file(path) == FileInfo(mime_type, None)
 
 
+def test_10_bit_heic_is_accepted(write_file):
+    path = write_file(encode_image(Image.new("I;16", (64, 64)), "HEIF"))
+
+    assert inspect_file(path).mime_type == "image/heic"
+
+
+@pytest.mark.parametrize("metadata", [{"comment": "%PDF-1.7"}, {"exif": b"Exif\0\0corrupt!"}])
+def test_jpeg_with_misleading_metadata_is_accepted(tmp_path, metadata):
+    create_noise_image().save(tmp_path / "photo", "JPEG", **metadata)
+
+    assert inspect_file(tmp_path / "photo").mime_type == "image/jpeg"
+
+
 def test_empty_file_is_rejected(write_file):
     assert get_rejection(write_file(b"")).reason == "file_empty"
 

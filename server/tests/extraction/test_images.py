@@ -45,5 +45,11 @@ def test_16_bit_gray_keeps_its_brightness(render_thumbnail):
     assert preview.getpixel((0, 0)) == (128, 128, 128)
 
 
+def test_dithered_black_and_white_keeps_its_brightness(render_thumbnail):
+    preview = render_thumbnail(encode_image(Image.new("L", (1600, 1600), 80).convert("1"), "PNG"))
+
+    assert preview.getpixel((200, 200)) == pytest.approx((80, 80, 80), abs=15)
+
+
 def test_pdf_thumbnail_is_square(render_thumbnail):
     assert render_thumbnail(PdfBuilder().add_text("Roof").build_pdf()).size == (310, 310)

@@ -23,6 +23,14 @@ def test_pages_are_numbered_from_one(write_file):
     assert [(page.number, page.text) for page in pages] == [(1, "Roof"), (2, "Attic")]
 
 
+def test_slice_of_pages_keeps_their_numbers(write_file):
+    pdf = PdfBuilder().add_text("Roof").add_page_break().add_text("Attic").build_pdf()
+
+    [page] = extract_text_layer(write_file(pdf), slice(1, 7))
+
+    assert (page.number, page.text) == (2, "Attic")
+
+
 def test_line_has_size_weight_and_color(extract_page):
     builder = PdfBuilder().add_text("Loose rail", font="Helvetica-Bold", size=14, color="red")
 

@@ -3,12 +3,11 @@
 from dataclasses import dataclass
 from pathlib import Path
 
-import filetype
 import pypdfium2.raw as pdfium_c
 from pypdfium2 import PdfiumError
 
 from lintel.extraction.errors import FileRejectedError, RejectionReason, check_limit
-from lintel.extraction.images import load_upright_image
+from lintel.extraction.images import detect_image_type, load_upright_image
 from lintel.extraction.pdfium import open_pdf
 
 MEGABYTE = 1024 * 1024
@@ -17,7 +16,6 @@ MAX_PDF_PAGE_COUNT = 500
 MAX_IMAGE_BYTES = 20 * MEGABYTE
 
 PDF_MIME_TYPE = "application/pdf"
-IMAGE_MIME_TYPES = ("image/jpeg", "image/png", "image/heic", "image/webp")
 # PDF readers accept a header anywhere in this many leading bytes.
 PDF_HEADER_SEARCH_BYTES = 1024
 ENCRYPTION_ERROR_CODES = (pdfium_c.FPDF_ERR_PASSWORD, pdfium_c.FPDF_ERR_SECURITY)
@@ -32,7 +30,7 @@ class FileInfo:
 
 def inspect_file(path: Path) -> FileInfo:
     """Return the type and page count of a usable PDF or image. Raises FileRejectedError."""
-    if _has_pdf_header(path):
+    if _has_pdf_header(path) and not detect_image_type(path):
         return FileInfo(PDF_MIME_TYPE, page_count=_check_pdf(path))
     mime_type = check_image_file(path)
     # Only decoding reveals a truncated image.
@@ -45,10 +43,10 @@ def check_image_file(path: Path) -> str:
     byte_count = path.stat().st_size
     if byte_count == 0:
         raise FileRejectedError(RejectionReason.FILE_EMPTY, "File has 0 bytes")
-    mime_type: str = filetype.guess_mime(path) or "unknown"
-    if mime_type not in IMAGE_MIME_TYPES:
+    mime_type = detect_image_type(path)
+    if mime_type is None:
         raise FileRejectedError(
-            RejectionReason.FILE_UNSUPPORTED, f"Unsupported MIME type: {mime_type}"
+            RejectionReason.FILE_UNSUPPORTED, "Expected one PDF, or JPEG, PNG, HEIC or WebP images"
         )
     check_limit("Image byte count", byte_count, MAX_IMAGE_BYTES, RejectionReason.IMAGE_TOO_LARGE)
     return mime_type

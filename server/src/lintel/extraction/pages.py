@@ -31,24 +31,26 @@ from lintel.extraction.pdfium import open_pdf, render_page
 from lintel.extraction.reading_order import sort_lines
 from lintel.extraction.text_layer import read_text_lines
 
-# Each concurrent page takes about 100 MB, its Tesseract process included.
-MAX_OCR_THREAD_COUNT = 3
+# Each concurrent page takes about 115 MB with its Tesseract process. A third would bring the
+# worker to 600 MB.
+MAX_OCR_THREAD_COUNT = 2
 OCR_THREAD_COUNT = min(os.cpu_count() or 1, MAX_OCR_THREAD_COUNT)
+ALL_PAGES = slice(None)
 
 
-def extract_text_layer(path: Path) -> list[Page]:
+def extract_text_layer(path: Path, page_slice: slice = ALL_PAGES) -> list[Page]:
     """Read the text layer of the PDF at `path`, and flag the pages that need OCR."""
     with open_pdf(path) as document:
-        pages = [_read_page(document, index) for index in range(len(document))]
+        pages = [_read_page(document, index) for index in range(len(document))[page_slice]]
     page_numbers = find_image_text_pages(path, pages)
     return [
         replace(page, needs_ocr=True) if page.number in page_numbers else page for page in pages
     ]
 
 
-def extract_pages(path: Path) -> list[Page]:
+def extract_pages(path: Path, page_slice: slice = ALL_PAGES) -> list[Page]:
     """Read the PDF at `path`, with OCR for the pages that need it."""
-    return add_ocr_text(path, extract_text_layer(path), on_progress=lambda _: None)
+    return add_ocr_text(path, extract_text_layer(path, page_slice), on_progress=lambda _: None)
 
 
 def add_ocr_text(

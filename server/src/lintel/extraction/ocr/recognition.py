@@ -16,6 +16,7 @@ OCR_LONG_SIDE = 2400
 COLOR_REDUCTION = 2
 TURN_DEGREES = (0, 180, 90, 270)
 MIN_WORD_LENGTH = 4
+MAX_WORD_ASPECT_RATIO = 12
 MIN_WORD_CONFIDENCE = 75
 MIN_LEGIBLE_WORD_RATIO = 0.5
 
@@ -76,10 +77,16 @@ def recognize_page(image: PageImage, *, rotation_degrees: float) -> Recognition:
 
 
 def _get_legible_word_ratio(rows: list[list[Word]]) -> float:
-    words = [word for row in rows for word in row if len(word.text) >= MIN_WORD_LENGTH]
+    words = [word for row in rows for word in row if _is_word_shaped(word)]
     # Tesseract also reads vertical text, which must not count as upright.
     legible_count = sum(
         word.confidence >= MIN_WORD_CONFIDENCE and word.box.width > word.box.height
         for word in words
     )
     return legible_count / max(len(words), 1)
+
+
+def _is_word_shaped(word: Word) -> bool:
+    """Return False for icons, check boxes and the dot leaders of a table of contents."""
+    is_leader = word.box.width > MAX_WORD_ASPECT_RATIO * word.box.height or "..." in word.text
+    return len(word.text) >= MIN_WORD_LENGTH and not is_leader
