@@ -40,7 +40,7 @@ export interface UpdateBodies {
   expenses: Schemas['ExpenseUpdate'];
   findings: Schemas['FindingUpdate'];
   documents: Schemas['DocumentUpdate'];
-  reports: Schemas['ReportUpdate'];
+  reports: Partial<Schemas['ReportUpdate']>;
 }
 
 export type EditableResource = keyof UpdateBodies;
