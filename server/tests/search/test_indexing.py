@@ -9,6 +9,7 @@ from tests.api_requests import post_document
 from tests.factories import build_pdf
 
 PAST_TIME = datetime(2020, 1, 1, tzinfo=UTC)
+MANUAL_PDF = build_pdf(*(f"Step{number:02}" for number in range(1, 26)))
 
 
 def build_receipt_photo(text):
@@ -50,8 +51,44 @@ async def test_text_of_parsed_report_becomes_searchable(client, factory, home, t
     assert await search_pages(client, "attic hatch") == [2]
 
 
+async def test_one_task_indexes_six_pages(client, home, task_queue, context):
+    await post_document(client, home, MANUAL_PDF)
+
+    await task_queue.run_next_task(context)
+
+    assert [await search_pages(client, query) for query in ("step06", "step07")] == [[6], []]
+
+
+async def test_successive_tasks_reach_last_page(client, home, task_queue, context):
+    await post_document(client, home, MANUAL_PDF)
+
+    await task_queue.run_tasks(context)
+
+    assert await search_pages(client, "step25") == [25]
+
+
+async def test_inspection_without_report_becomes_searchable(client, home, task_queue, context):
+    await post_document(client, home, build_pdf("One anode rod"), type="inspection")
+
+    await requeue_unindexed_documents(context)
+    await task_queue.run_tasks(context)
+
+    assert await search_pages(client, "anode") == [1]
+
+
+@pytest.mark.parametrize("state", ["queued", "parsing"])
+async def test_document_of_pending_report_is_not_requeued(
+    factory, home, task_queue, context, state
+):
+    await factory.create_report(home, state=state)
+
+    await requeue_unindexed_documents(context)
+
+    assert task_queue.tasks == []
+
+
 async def test_second_delivery_stores_pages_once(client, factory, home, context):
-    document = await factory.create_document(home, content=build_pdf("One anode rod"))
+    document = await factory.create_document(home, content=build_pdf("One anode rod"), page_count=1)
 
     await index_document(context, document_id=document.id)
     await index_document(context, document_id=document.id)
