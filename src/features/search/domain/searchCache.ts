@@ -3,13 +3,13 @@ import type { AccountRows } from '../../../shared/sync';
 
 export type SearchResult = Omit<Schemas['SearchResultRead'], 'homeId'>;
 
-/** Lowercases, removes accents and splits at spaces and punctuation. */
+/** Lowercases, removes accents and apostrophes, and splits into words. */
 function listWords(text: string): string[] {
   return text
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\u0300-\u036f'’]/g, '')
     .toLowerCase()
-    .split(/[\s!-/:-@[-`{-~’]+/)
+    .split(/[\s!-/:-@[-`{-~]+/)
     .filter(Boolean);
 }
 

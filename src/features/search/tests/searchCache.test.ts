@@ -12,7 +12,7 @@ const ROWS = {
   ideas: [],
   projects: [createProject({ title: 'Replace the water heater' })],
   findings: [createFinding({ title: 'Water stain (attic)' })],
-  expenses: [createExpense({ vendor: 'Peña Plumbing' })],
+  expenses: [createExpense({ vendor: "Peña's Plumbing" })],
   documents: [createDocument({ name: 'Heater warranty' })],
 };
 
@@ -20,6 +20,7 @@ test.each([
   ['the start of a word', 'WAT', ['project', 'finding']],
   ['every word, in any order', 'heater water', ['project']],
   ['a word whatever its accents', 'pena', ['expense']],
+  ['a word whatever its apostrophes', 'penas', ['expense']],
   ['a word inside punctuation', 'attic', ['finding']],
   ['nothing for the middle of a word', 'eater', []],
   ['nothing for punctuation', '.*', []],
