@@ -39,6 +39,8 @@ class Stack:
             "api": [
                 *("uvicorn", "lintel.main:app", f"--host={host}", f"--port={port}"),
                 *("--log-level=warning", "--timeout-graceful-shutdown=2"),
+                # Longer than a client's, so that no connection closes just as it is reused.
+                "--timeout-keep-alive=75",
             ],
             "worker": [*worker, "--queues=default", "--concurrency=2", "--hostname=default@%h"],
             "ocr-worker": [*worker, "--queues=ocr", "--concurrency=1", "--hostname=ocr@%h"],
