@@ -1,11 +1,11 @@
 import { render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import type { Authenticator } from '../src/features/auth/services/Authenticator';
 import {
   AuthProvider,
   useAuthenticator,
   useAuthState,
 } from '../src/features/auth/hooks/authenticator';
+import type { Authenticator } from '../src/features/auth/services/Authenticator';
 import type { Document, Expense, Project, User } from '../src/shared/api/types';
 import { findById } from '../src/shared/collections';
 import { ServicesContext } from '../src/shared/services';
