@@ -38,6 +38,8 @@ async def run_schemathesis(app, server_address, client, factory, user, tmp_path)
 
     async def run_schemathesis(*options):
         process = await asyncio.create_subprocess_exec(
+            # Poetry may write a relative shebang, which fails in another working directory.
+            sys.executable,
             *(Path(sys.executable).with_name("schemathesis"), "run", "openapi.json"),
             f"--url=http://{server_address}",
             f"--header=Authorization: {client.headers['Authorization']}",
