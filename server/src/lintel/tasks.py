@@ -1,6 +1,6 @@
 """Every background task: those that are enqueued by name, and those that run on a schedule."""
 
-from collections.abc import Awaitable, Callable
+from collections.abc import Callable, Coroutine
 from datetime import timedelta
 from typing import Concatenate
 
@@ -14,7 +14,7 @@ from lintel.reports import tasks as report_tasks
 from lintel.search import tasks as search_tasks
 from lintel.valuation import tasks as valuation_tasks
 
-TaskFunction = Callable[Concatenate[Context, ...], Awaitable[None]]
+TaskFunction = Callable[Concatenate[Context, ...], Coroutine[object, object, None]]
 
 QUEUED_TASKS: dict[TaskName, TaskFunction] = {
     TaskName.SEND_PASSWORD_RESET_MAIL: auth_tasks.send_password_reset_mail,

@@ -2,12 +2,14 @@
 
 import asyncio
 import gc
+from contextlib import AsyncExitStack
+from functools import cache
 
 from celery.signals import worker_init
 
 from lintel.ai.factory import create_ai_provider
 from lintel.ai.rule_based.analysis.pipeline import preload_analysis
-from lintel.core.context import open_context
+from lintel.core.context import Context, open_context
 from lintel.core.mail import MailError
 from lintel.core.settings import Settings
 from lintel.core.task_queue import CeleryTaskQueue, create_celery
@@ -21,6 +23,10 @@ settings = Settings()
 app = create_celery(settings.redis_url)
 task_queue = CeleryTaskQueue(app)
 ai_provider = create_ai_provider(settings)
+# Connections cannot outlive their event loop, so all tasks of a child share one. The runner
+# creates it on first use, which is after the fork.
+runner = asyncio.Runner()
+exit_stack = AsyncExitStack()
 
 
 @worker_init.connect
@@ -31,10 +37,11 @@ def preload_before_fork(**_: object) -> None:
     gc.freeze()
 
 
-async def call_with_context(function: TaskFunction, arguments: dict[str, object]) -> None:
-    # Connections cannot outlive their event loop, so each task opens and closes its own.
-    async with open_context(settings, task_queue=task_queue, ai_provider=ai_provider) as context:
-        await function(context, **arguments)
+@cache
+def get_context() -> Context:
+    """Open the connection pools on a child's first task, and keep them until it exits."""
+    context = open_context(settings, task_queue=task_queue, ai_provider=ai_provider)
+    return runner.run(exit_stack.enter_async_context(context))
 
 
 def register_task(name: str, function: TaskFunction) -> None:
@@ -46,7 +53,7 @@ def register_task(name: str, function: TaskFunction) -> None:
         max_retries=MAX_RETRY_COUNT,
     )
     def run_task(**arguments: object) -> None:
-        asyncio.run(call_with_context(function, arguments))
+        runner.run(function(get_context(), **arguments))
 
 
 for task_name, function in QUEUED_TASKS.items():

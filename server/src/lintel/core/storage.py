@@ -10,7 +10,7 @@ import aiofiles.os
 
 from lintel.core.database import Transaction
 
-CHUNK_SIZE_BYTES = 256 * 1024
+CHUNK_SIZE_BYTES = 1024 * 1024
 KEY_GLOB = "[0-9a-f]" * 32
 
 
