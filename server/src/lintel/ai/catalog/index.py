@@ -7,7 +7,7 @@ from functools import cache
 from typing import NamedTuple
 
 from lintel.ai.catalog.language import DATA_DIRECTORY, read_toml
-from lintel.ai.catalog.models import Repair, TradeCatalog
+from lintel.ai.catalog.models import Aggravation, Repair, TradeCatalog
 
 
 class Entry(NamedTuple):
@@ -24,7 +24,10 @@ class Span(NamedTuple):
 class CatalogIndex:
     """A subject is a term that makes a repair a candidate: a phrase or a component."""
 
-    def __init__(self, catalogs: Sequence[TradeCatalog]) -> None:
+    def __init__(
+        self, catalogs: Sequence[TradeCatalog], aggravations: Sequence[Aggravation]
+    ) -> None:
+        self.aggravations = aggravations
         self.catalogs = {catalog.trade: catalog for catalog in catalogs}
         self.entries = [
             Entry(catalog, repair) for catalog in catalogs for repair in catalog.repairs
@@ -42,6 +45,7 @@ class CatalogIndex:
         self._terms = frozenset(self.specificity).union(
             *(repair.contexts for _, repair in self.entries),
             *(catalog.professionals | catalog.sections for catalog in catalogs),
+            *(item.components | item.defects for item in aggravations),
         )
         self._term_prefixes = {
             term.rsplit(" ", split_count)[0]
@@ -78,4 +82,6 @@ def _compute_specificity(repairs: Sequence[Repair]) -> dict[str, float]:
 @cache
 def load_index() -> CatalogIndex:
     paths = sorted((DATA_DIRECTORY / "trades").glob("*.toml"))
-    return CatalogIndex([TradeCatalog.model_validate(read_toml(path)) for path in paths])
+    catalogs = [TradeCatalog.model_validate(read_toml(path)) for path in paths]
+    aggravations = read_toml(DATA_DIRECTORY / "aggravations.toml")["aggravations"]
+    return CatalogIndex(catalogs, [Aggravation.model_validate(item) for item in aggravations])

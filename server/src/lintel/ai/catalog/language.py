@@ -22,6 +22,7 @@ class Language(BaseModel):
     """The word lists of language.toml, where each is described."""
 
     filler_words: frozenset[str]
+    stop_words: list[str]
     nonfactual_markers: list[str]
     symptoms: list[str]
     symptom_qualifiers: list[str]

@@ -1,22 +1,18 @@
-"""Selects the catalog's repair for a finding."""
+"""Finds and prices the catalog's repair for a text."""
 
-from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from lintel.ai.catalog.index import CatalogIndex, load_index
+from lintel.ai.catalog.aggravation import apply_aggravations
+from lintel.ai.catalog.index import load_index
 from lintel.ai.catalog.mentions import Mentions
 from lintel.ai.catalog.pricing import Price, compute_price
-from lintel.ai.catalog.scoring import Candidate, score_candidates
+from lintel.ai.catalog.scoring import Candidate
+from lintel.ai.catalog.selection import revise_by_examples, select_by_terms
 from lintel.ai.schemas import Priority, Trade
 
 MAX_TEXT_LENGTH = 1000
-MIN_SPECIFIC_SCORE = 0.85
-MIN_CERTAIN_SCORE = 1.1
-# A second candidate with this share of the best score makes the match ambiguous.
-AMBIGUITY_RATIO = 0.9
 FULL_CONFIDENCE_SCORE = 2.0
-SECTION_SCORE = 0.85
 UNCERTAINTY_CAVEAT = (
     "This is Lintel's closest match and may describe a different repair, so check that it fits."
 )
@@ -44,13 +40,19 @@ def match_repair(
     title: str = "",
     headings: Sequence[str] = (),
     stated_price: tuple[int, int] | None = None,
+    is_known_defect: bool = False,
 ) -> RepairMatch:
     """Return the repair that `title` and `text` describe, under the report's `headings`.
 
-    `stated_price` and a trade that `text` recommends override the catalog's.
+    `stated_price` and a trade that `text` recommends override the catalog's. Examples and
+    aggravations apply only if `is_known_defect`, since harmless text can resemble them.
     """
     full_text = (text if text.startswith(title) else f"{title}. {text}")[:MAX_TEXT_LENGTH]
-    candidate = _select_candidate(full_text, headings)
+    index = load_index()
+    mentions = Mentions(index, full_text, headings)
+    candidate = select_by_terms(index, mentions)
+    if is_known_defect:
+        candidate = apply_aggravations(index, revise_by_examples(candidate, mentions), mentions)
     return _create_match(candidate, compute_price(candidate.repair, full_text, stated_price))
 
 
@@ -80,41 +82,3 @@ def find_related_repairs(text: str, *, limit: int) -> list[RepairMatch]:
     matches = sorted(map(match_repair, text.split(". ")), key=lambda match: -match.confidence)
     matches_by_title = {match.title: match for match in matches if match.is_specific}
     return list(matches_by_title.values())[:limit]
-
-
-def _select_candidate(text: str, headings: Sequence[str]) -> Candidate:
-    """Return the best candidate or, if it is weak, the likely trade's general repair."""
-    index = load_index()
-    mentions = Mentions(index, text, headings)
-    candidates = score_candidates(index, mentions)
-    best = max(candidates, key=lambda item: (item.has_defect, item.score), default=None)
-    if best and best.has_defect and best.score >= MIN_SPECIFIC_SCORE:
-        trade = _select_trade(mentions, default_trade=best.trade)
-        return best._replace(trade=trade, is_uncertain=_is_uncertain(best, candidates))
-    trade = _select_trade(mentions, default_trade=_infer_trade(index, mentions, candidates))
-    return Candidate(index.catalogs[trade].general_repair, trade, score=0, has_defect=False)
-
-
-def _is_uncertain(best: Candidate, candidates: list[Candidate]) -> bool:
-    return best.score < MIN_CERTAIN_SCORE or any(
-        candidate.has_defect and candidate.score > AMBIGUITY_RATIO * best.score
-        for candidate in candidates
-        if candidate is not best
-    )
-
-
-def _select_trade(mentions: Mentions, *, default_trade: Trade) -> Trade:
-    """Return `default_trade`, unless the inspector recommends only others."""
-    trades = mentions.recommended_trades
-    return trades[0] if trades and default_trade not in trades else default_trade
-
-
-def _infer_trade(index: CatalogIndex, mentions: Mentions, candidates: list[Candidate]) -> Trade:
-    """Return the trade that the headings and the mentioned components point to most."""
-    scores: dict[Trade, float] = defaultdict(float)
-    for candidate in candidates:
-        scores[candidate.trade] = max(scores[candidate.trade], candidate.score)
-    for trade, catalog in index.catalogs.items():
-        if catalog.sections & mentions.heading_terms:
-            scores[trade] += SECTION_SCORE
-    return max(scores, key=lambda trade: scores[trade], default=Trade.HANDYMAN)

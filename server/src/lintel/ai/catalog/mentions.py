@@ -42,13 +42,14 @@ class Mentions:
     """`subjects` keeps each subject's most prominent mention. A position is a token index."""
 
     def __init__(self, index: CatalogIndex, text: str, headings: Sequence[str]) -> None:
+        self.tokens = tokenize_text(drop_nonfactual_clauses(text))
         self.subjects: dict[str, Mention] = {}
         self.positions: dict[str, list[int]] = defaultdict(list)
         self.terms: set[str] = set()
         self.heading_terms: set[str] = set()
         self.recommended_trades: list[Trade] = []
         self._index = index
-        self._add_text(tokenize_text(drop_nonfactual_clauses(text)))
+        self._add_text(self.tokens)
         for heading in headings:
             self._add_heading(tokenize_text(heading))
         self.terms |= self.heading_terms

@@ -1,4 +1,4 @@
-"""The schema of the files in data/trades."""
+"""The schema of aggravations.toml and of the files in data/trades."""
 
 from collections.abc import Iterable
 from functools import cache
@@ -48,12 +48,26 @@ class Repair(CostRange):
     """Terms that favor this repair over a similar one, and never match alone."""
     is_catch_all: bool = False
     """Whether `explanation` holds for any defect of `components`, so that none need be listed."""
+    examples: tuple[str, ...] = ()
+    """Ways in which an inspector might word the finding. They need not contain the terms."""
 
     @model_validator(mode="after")
     def validate_pricing_basis(self) -> Self:
         if bool(self.assumption) == bool(self.unit):
             raise ValueError(f"repair {self.title!r} needs exactly one of assumption and unit")
         return self
+
+
+class Aggravation(BaseModel):
+    """An entry of aggravations.toml, where the fields are described."""
+
+    model_config = ConfigDict(frozen=True, extra="forbid")
+
+    priority: Priority
+    cost_factor: int = 1
+    explanation: str
+    components: Terms
+    defects: Terms
 
 
 class TradeCatalog(BaseModel):

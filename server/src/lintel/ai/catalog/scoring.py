@@ -5,7 +5,8 @@ from typing import NamedTuple
 from lintel.ai.catalog.index import CatalogIndex, Entry
 from lintel.ai.catalog.mentions import Mention, Mentions
 from lintel.ai.catalog.models import Repair
-from lintel.ai.schemas import Priority, Trade
+from lintel.ai.catalog.similarity import load_similarity_index
+from lintel.ai.schemas import HIGH_PRIORITIES, Priority, Trade
 
 # A phrase stands for a component and a defect together.
 PHRASE_WEIGHT = 1.9
@@ -31,9 +32,22 @@ class Candidate(NamedTuple):
     has_defect: bool
     is_uncertain: bool = False
 
+    @property
+    def is_serious(self) -> bool:
+        return self.repair.priority in HIGH_PRIORITIES
+
 
 def score_candidates(index: CatalogIndex, mentions: Mentions) -> list[Candidate]:
     return [_score_entry(index, entry, mentions) for entry in index.find_entries(mentions.subjects)]
+
+
+def score_similar_repairs(mentions: Mentions) -> list[Candidate]:
+    """Return the repairs with the nearest examples. These scores are similarities, near 0 to 1."""
+    candidates = []
+    for entry, similarity in load_similarity_index().find_nearest_entries(mentions.tokens):
+        score = similarity * _compute_context_factor(entry, mentions)
+        candidates.append(Candidate(entry.repair, entry.catalog.trade, score, has_defect=True))
+    return candidates
 
 
 def _score_entry(index: CatalogIndex, entry: Entry, mentions: Mentions) -> Candidate:
@@ -61,14 +75,18 @@ def _compute_component_weight(repair: Repair, mention: Mention) -> float:
 def _score_defects(
     index: CatalogIndex, repair: Repair, mentions: Mentions, component_position: int
 ) -> float:
+    min_score = UNLISTED_DEFECT_SCORE if repair.is_catch_all else 0.0
+    terms = repair.defects.intersection(mentions.positions)
+    if not terms:
+        return min_score
     scores = []
-    for term in repair.defects.intersection(mentions.positions):
+    for term in terms:
         positions = mentions.positions[term]
         distance = min([abs(position - component_position) for position in positions])
         penalty = distance / HALF_WEIGHT_DISTANCE + positions[0] / HALF_WEIGHT_DEFECT_POSITION
         scores.append(index.specificity[term] / (1 + penalty))
     score = _combine_scores(scores) / (1 + len(repair.defects) / HALF_WEIGHT_DEFECT_COUNT)
-    return max(score, UNLISTED_DEFECT_SCORE) if repair.is_catch_all else score
+    return max(score, min_score)
 
 
 def _compute_context_factor(entry: Entry, mentions: Mentions) -> float:

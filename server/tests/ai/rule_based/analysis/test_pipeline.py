@@ -2,7 +2,7 @@ from dev.samples.report import render_report
 from dev.samples.report_content import FINDINGS_BY_TITLE
 from lintel.ai.rule_based.analysis.pipeline import extract_findings
 from lintel.extraction.pages import extract_text_layer
-from tests.ai.rule_based.analysis.layout import build_pages
+from tests.ai.rule_based.analysis.layout import build_line, build_page, build_pages
 
 
 def test_sample_report_gives_each_finding_once(tmp_path):
@@ -40,3 +40,39 @@ def test_inspector_price_overrides_catalog():
 
 def test_blank_report_has_no_findings():
     assert extract_findings(build_pages("", "")) == []
+
+
+def build_table_page(*rows):
+    return build_page(
+        build_line(cell, top=150 + 20 * row_index, left=50 + 150 * column_index)
+        for row_index, row in enumerate(rows)
+        for column_index, cell in enumerate(row)
+    )
+
+
+def test_table_row_has_its_own_rating_and_price():
+    page = build_table_page(
+        ["Bath", "Toilet loose at floor", "Low", "$150"],
+        ["Panel", "Double-tapped breaker", "Safety", "$200"],
+    )
+
+    findings = extract_findings([page])
+
+    assert [(item.priority, item.cost_high) for item in findings] == [
+        ("minor", 150),
+        ("safety", 200),
+    ]
+
+
+def test_one_word_condition_takes_component_of_its_row():
+    page = build_table_page(["Water heater", "Leaking"], ["Siding", "Satisfactory"])
+
+    assert [finding.title for finding in extract_findings([page])] == ["Water heater: leaking"]
+
+
+def test_notes_without_capitals_or_periods_give_a_finding_per_line():
+    pages = build_pages("gutters clogged\ngas smell near furnace\nwindows ok")
+
+    titles = [finding.title for finding in extract_findings(pages)]
+
+    assert titles == ["Gutters clogged", "Gas smell near furnace"]

@@ -34,6 +34,8 @@ BOILERPLATE_DECAY = 0.6
 OPENING_LENGTH = 50
 # Text that recurs more often is boilerplate.
 MAX_REPEAT_COUNT = 4
+# A shorter document is a list of notes, where a bare phrase is a remark.
+MIN_FORM_BLOCK_COUNT = 20
 MIN_PROSE_LENGTH = 25
 MAX_CONTEXT_DEPTH = 3
 MIN_REMARK_WORD_COUNT = 3
@@ -58,8 +60,13 @@ def select_findings(blocks: Sequence[Block]) -> list[Block]:
     if not blocks:
         return []
     repeats = _find_repeats(blocks)
-    wording_scores = [_score_wording(block, is_repeated=block in repeats) for block in blocks]
-    features = [_extract_layout_features(block, is_repeated=block in repeats) for block in blocks]
+    wording_scores, features = [], []
+    for block in blocks:
+        context, is_repeated = _get_context(block), block in repeats
+        is_form_text = _is_form_text(block, block_count=len(blocks))
+        score = _score_sentences(block) * (FORM_TEXT_FACTOR if is_form_text else 1)
+        wording_scores.append(_adjust_score(score, block, context, is_repeated=is_repeated))
+        features.append(_extract_layout_features(block, context.name, is_repeated=is_repeated))
     layout_scores = _score_layout(features, wording_scores)
     return [
         block
@@ -68,17 +75,10 @@ def select_findings(blocks: Sequence[Block]) -> list[Block]:
     ]
 
 
-def _score_wording(block: Block, *, is_repeated: bool) -> float:
-    """Return a score of at most 1, from the block's sentences, title, rating and headings.
-
-    It is negative if the block opens by saying that all is well or that nothing could be seen.
-    """
-    score = _score_sentences(block)
-    if _is_form_text(block):
-        score *= FORM_TEXT_FACTOR
+def _adjust_score(score: float, block: Block, context: _Context, *, is_repeated: bool) -> float:
+    """Return a score of at most 1: `score` adjusted for the block's title, rating and headings."""
     if is_repeated:
         score += REPEAT_WEIGHT
-    context = _get_context(block)
     if context is _Context.RATED or has_word_class(block.title_text, "defect", "hazard"):
         score += RATING_WEIGHT
     score = min(score, 1)
@@ -86,17 +86,32 @@ def _score_wording(block: Block, *, is_repeated: bool) -> float:
     return EXCLUDED_FACTOR * score * abs(score) if context is _Context.EXCLUDED else score
 
 
-def _is_form_text(block: Block) -> bool:
+def _is_form_text(block: Block, *, block_count: int) -> bool:
     """Return whether the block is a form's label, option or legal clause, and not a remark."""
     if block.first_paragraph.marker in EMPTY_BOXES or block.text.endswith(CLAUSE_ENDINGS):
         return True
     has_structure = block.title or len(block.paragraphs) >= MIN_STRUCTURED_PARAGRAPH_COUNT
     if has_structure or any(ends_sentence(sentence.text) for sentence in block.sentences):
         return False
+    if len(_CHECK_BOX.findall(block.text)) > 1:
+        return True
+    if block_count < MIN_FORM_BLOCK_COUNT or _is_condition_cell(block):
+        return False
+    has_remark_word = has_word_class(block.text, "defect", "negation", "repair", "recommendation")
+    return len(split_words(block.text)) < MIN_REMARK_WORD_COUNT or not has_remark_word
+
+
+def _is_condition_cell(block: Block) -> bool:
+    """Return whether the block is a defect beside its component, as in "Gutters | Clogged"."""
+    paragraph = block.first_paragraph
     return (
-        len(split_words(block.text)) < MIN_REMARK_WORD_COUNT
-        or len(_CHECK_BOX.findall(block.text)) > 1
-        or not has_word_class(block.text, "defect", "negation", "repair", "recommendation")
+        len(block.paragraphs) == 1
+        and not paragraph.marker
+        and any(
+            paragraph.is_beside(heading) and has_word_class(heading.text, "component")
+            for heading in block.headings[-1:]
+        )
+        and has_word_class(block.text, "defect")
     )
 
 
@@ -105,7 +120,10 @@ def _is_prose(block: Block) -> bool:
 
 
 def _score_sentences(block: Block) -> float:
-    """A finding states a defect and asks for action. Boilerplate mentions defects in passing."""
+    """A finding states a defect and asks for action. Boilerplate mentions defects in passing.
+
+    The score is negative if the block opens by saying that all is well or that nothing was seen.
+    """
     defect_score = action_score = 0.0
     weight = 1.0
     for sentence in block.sentences:
@@ -163,12 +181,11 @@ def _find_repeats(blocks: Sequence[Block]) -> set[Block]:
     }
 
 
-def _extract_layout_features(block: Block, *, is_repeated: bool) -> list[str]:
+def _extract_layout_features(block: Block, context: str, *, is_repeated: bool) -> list[str]:
     paragraph, headings = block.first_paragraph, block.headings[-2:]
     line = paragraph.lines[-1]
     is_prose = _is_prose(block)
     style = f"{round(line.font_size)} {line.is_bold} {line.color} {is_prose}"
-    context = _get_context(block).name
     return [
         f"style={style}",
         f"marker={paragraph.marker_shape} {style}",

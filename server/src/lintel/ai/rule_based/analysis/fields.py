@@ -1,7 +1,7 @@
 """The parts of a block: its statement of the defect, its labeled fields and its quote."""
 
 from collections.abc import Sequence
-from itertools import takewhile
+from itertools import chain, takewhile
 
 from lintel.ai.rule_based.analysis.headings import FIELD_LABEL
 from lintel.ai.rule_based.analysis.paragraphs import Paragraph
@@ -16,10 +16,20 @@ MIN_PROBABILITY_WITH_DEFECT_WORD = 0.15
 _BACK_REFERENCE = compile_phrases(VOCABULARY["back_references"])
 
 
+def list_statements(block: Block) -> list[str]:
+    """Return the sentences that clearly state a defect."""
+    return [
+        sentence.text
+        for sentence in block.sentences
+        if sentence.defect_probability >= MIN_STATEMENT_PROBABILITY and _is_statement(sentence)
+    ]
+
+
 def find_statement(block: Block) -> str:
     """Return the first sentence that states the defect, or else the first that is not a field."""
-    sentences = [item for item in block.sentences if not FIELD_LABEL.match(item.text)]
-    return [*filter(_is_statement, sentences), *sentences, *block.sentences][0].text
+    statements = filter(_is_statement, block.sentences)
+    prose = (item for item in block.sentences if not FIELD_LABEL.match(item.text))
+    return next(chain(statements, prose, block.sentences)).text
 
 
 def get_remark_text(block: Block) -> str:
@@ -51,9 +61,11 @@ def build_quote(block: Block) -> tuple[str, int]:
 
 
 def _is_statement(sentence: Sentence) -> bool:
-    has_defect_word = has_word_class(sentence.text, "defect")
-    threshold = MIN_PROBABILITY_WITH_DEFECT_WORD if has_defect_word else MIN_STATEMENT_PROBABILITY
-    return sentence.defect_probability >= threshold and not _BACK_REFERENCE.match(sentence.text)
+    text, probability = sentence.text, sentence.defect_probability
+    is_defect = probability >= MIN_STATEMENT_PROBABILITY or (
+        probability >= MIN_PROBABILITY_WITH_DEFECT_WORD and has_word_class(text, "defect")
+    )
+    return is_defect and not FIELD_LABEL.match(text) and not _BACK_REFERENCE.match(text)
 
 
 def _take_consecutive(paragraphs: Sequence[Paragraph]) -> list[Paragraph]:

@@ -11,6 +11,7 @@ from lintel.ai.rule_based.analysis.vocabulary import VOCABULARY, compile_phrases
 
 MAX_HEADING_WORD_COUNT = 14
 MAX_LABEL_WORD_COUNT = 6
+MAX_ROW_LABEL_LENGTH = 25
 MAX_PARTICLE_LENGTH = 4
 MIN_HEADING_SIZE_RATIO = 1.15
 MIN_REMARK_WORD_COUNT = 3
@@ -33,14 +34,33 @@ def get_style(paragraph: Paragraph) -> Style:
 def find_headings(paragraphs: Sequence[Paragraph]) -> set[Paragraph]:
     prose_sizes = [item.lines[-1].font_size for item in paragraphs if ends_sentence(item.text)]
     body_size = statistics.median(prose_sizes or [float("inf")])
+    row_labels = _find_row_labels(paragraphs)
     headings: list[Paragraph] = []
-    prose = None
+    remark = None
     for paragraph in paragraphs:
+        # The cells that follow a remark in a table row, such as its rating, belong to it.
         if ends_sentence(paragraph.text):
-            prose = paragraph
-        elif _is_heading(paragraph, body_size) and not (prose and paragraph.is_beside(prose)):
+            remark = paragraph
+        elif not (paragraph in row_labels or _is_heading(paragraph, body_size)):
+            remark = paragraph if has_word_class(paragraph.text, "defect") else remark
+        elif not (remark and paragraph.is_beside(remark)):
             headings.append(paragraph)
     return set(headings) - _find_legend_entries(headings) - _find_emphasized_remarks(headings)
+
+
+def _find_row_labels(paragraphs: Sequence[Paragraph]) -> set[Paragraph]:
+    """Return the cells that name the component whose defect is in the next cell."""
+    return {
+        cell
+        for cell, following in pairwise(paragraphs)
+        if len(cell.text) <= MAX_ROW_LABEL_LENGTH
+        # A form's option starts with a check mark, which symbol fonts give as a letter.
+        and cell.text.isascii()
+        and cell.is_beside(following)
+        and has_word_class(following.text, "defect")
+        and has_word_class(cell.text, "component")
+        and not has_word_class(cell.text, "defect", "negation")
+    }
 
 
 def _find_emphasized_remarks(headings: list[Paragraph]) -> set[Paragraph]:

@@ -42,14 +42,14 @@ class _Comparison:
         """Return the share of one block's words that the other has in its text or headings."""
         return self._coverage[np.ix_(self._get_indexes(rows), self._get_indexes(columns))]
 
-    def find_original(
-        self, block: Block, body: Sequence[Block], min_coverage: float
-    ) -> Block | None:
-        [coverage] = self.get_coverage([block], body)
-        if coverage.max(initial=0) < min_coverage:
-            return None
-        similarity = self._similarity[self._indexes[block], self._get_indexes(body)]
-        return body[int(np.argmax(coverage + similarity))]
+    def find_originals(
+        self, repeats: Sequence[Block], body: Sequence[Block], min_coverage: float
+    ) -> dict[Block, Block]:
+        coverage = self.get_coverage(repeats, body)
+        similarity = self._similarity[np.ix_(self._get_indexes(repeats), self._get_indexes(body))]
+        rows = np.flatnonzero(coverage.max(axis=1, initial=0) >= min_coverage).tolist()
+        scores = coverage + similarity
+        return {repeats[row]: body[int(scores[row].argmax())] for row in rows}
 
     def _get_indexes(self, blocks: Sequence[Block]) -> list[int]:
         return [self._indexes[block] for block in blocks]
@@ -65,10 +65,16 @@ def merge_repeats(blocks: Sequence[Block]) -> list[list[Block]]:
     def match_summary(step: int) -> dict[Block, Block]:
         return _match_summary(list(groups)[::step], comparison)
 
-    # Part of the body can pass for a summary of the real one, so the likelier end goes first.
-    for step in sorted((1, -1), key=lambda step: _rank_summary(match_summary(step)), reverse=True):
-        for repeat, original in match_summary(step).items():
+    def merge_summary(originals: dict[Block, Block]) -> None:
+        for repeat, original in originals.items():
             groups[original] += groups.pop(repeat)
+
+    # Part of the body can pass for a summary of the real one, so the likelier end goes first.
+    summaries = {step: match_summary(step) for step in (1, -1)}
+    first_step = max(summaries, key=lambda step: _rank_summary(summaries[step]))
+    if summaries[first_step]:
+        merge_summary(summaries[first_step])
+        merge_summary(match_summary(-first_step))
     for block in blocks:
         if block.is_caption and not _illustrates_finding(block, list(groups), comparison):
             groups[block] = [block]
@@ -96,11 +102,7 @@ def _match_leading_blocks(
     # Only a block's closest matches count, or similar findings would extend the summary.
     closest_coverage = coverage.max(axis=1, keepdims=True, initial=0) - COVERAGE_TOLERANCE
     size = _find_summary_size(blocks, coverage >= np.maximum(closest_coverage, min_coverage))
-    return {
-        block: original
-        for block in blocks[:size]
-        if (original := comparison.find_original(block, blocks[size:], min_coverage))
-    }
+    return comparison.find_originals(blocks[:size], blocks[size:], min_coverage)
 
 
 def _find_summary_size(blocks: list[Block], is_match: NDArray[np.bool_]) -> int:
@@ -114,7 +116,8 @@ def _find_summary_size(blocks: list[Block], is_match: NDArray[np.bool_]) -> int:
         if abs(pages[size - 1] - pages[0]) > abs(pages[-1] - pages[size]):
             break
         match_count = min(
-            (last_originals[:size] >= size).sum(), (first_repeats[size:] < size).sum()
+            np.count_nonzero(last_originals[:size] >= size),
+            np.count_nonzero(first_repeats[size:] < size),
         )
         scores[size] = match_count - UNMATCHED_ITEM_PENALTY * (size - match_count)
     return max(scores, key=scores.__getitem__)
@@ -126,10 +129,9 @@ def _has_summary_heading(block: Block) -> bool:
 
 def _illustrates_finding(caption: Block, findings: list[Block], comparison: _Comparison) -> bool:
     """Return False for a caption that is the only statement of its defect."""
-    return (
-        any(0 <= caption.page_number - block.page_number <= 1 for block in findings)
-        or comparison.find_original(caption, findings, MIN_CAPTION_COVERAGE) is not None
-    )
+    return any(
+        0 <= caption.page_number - block.page_number <= 1 for block in findings
+    ) or caption in comparison.find_originals([caption], findings, MIN_CAPTION_COVERAGE)
 
 
 def _get_context(block: Block) -> str:

@@ -2,6 +2,7 @@
 
 import re
 import statistics
+import string
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from functools import cached_property
@@ -17,6 +18,8 @@ MAX_MID_SENTENCE_PITCH_FACTOR = 1.6
 FONT_SIZE_TOLERANCE = 0.15
 MIN_PROSE_LENGTH = 40
 WRAP_TOLERANCE_CHARACTERS = 3
+# On a page of short lines, the longest one does not mark the margin.
+MIN_RIGHT_EDGE_RATIO = 0.5
 
 # Symbol fonts and OCR give some bullets as letters.
 _BULLET = r"[^\w\s(\[\"'$#&\u2018\u201c]\s*|[oe\xc0-\xff]\s(?=[A-Z])"
@@ -85,6 +88,11 @@ def ends_sentence(text: str) -> bool:
     return text.rstrip("\"')\u201d").endswith((".", "!", "?"))
 
 
+def is_mid_sentence(text: str, *, opening: str) -> bool:
+    """Return whether `text` continues `opening`. Notes typed without capitals give no such sign."""
+    return text[0].islower() and opening[0] not in string.ascii_lowercase
+
+
 def _measure_pitch(pages: Sequence[Page]) -> float:
     """Return the report's usual pitch, measured where a sentence wraps."""
     pitches = [
@@ -115,7 +123,7 @@ def _continues_paragraph(
     distance, usual_distance = abs(line.box.top - previous.box.top), usual_pitch * line.font_size
     if distance > MAX_MID_SENTENCE_PITCH_FACTOR * usual_distance or _starts_item(line):
         return False
-    if line.text[0].islower():
+    if is_mid_sentence(line.text, opening=group[0].text):
         return True
     return (
         distance <= MAX_PITCH_FACTOR * usual_distance
@@ -150,6 +158,9 @@ def _is_wrapped(group: list[TextLine], line: TextLine, page: Page) -> bool:
     # Prose may be in a column that is narrower than the page, such as one beside a photo.
     is_prose = len(previous.text) >= MIN_PROSE_LENGTH and previous.text[-1] not in ".:"
     column_lines = [*group, line] if is_prose or len(group) > 1 else page.lines
+    min_right_edge = MIN_RIGHT_EDGE_RATIO * page.width
+    if column_lines is page.lines and all(item.box.right < min_right_edge for item in page.lines):
+        return False
     right_edge = max(item.box.right for item in column_lines if item.box.left <= previous.box.right)
     word_length = len(line.text.split()[0]) + WRAP_TOLERANCE_CHARACTERS
     return previous.box.right + word_length * line.box.width / len(line.text) > right_edge

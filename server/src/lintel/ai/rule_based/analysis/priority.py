@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from lintel.ai.rule_based.analysis.fields import get_remark_text, read_fields
-from lintel.ai.rule_based.analysis.ratings import parse_rating
+from lintel.ai.rule_based.analysis.ratings import is_rating, parse_rating
 from lintel.ai.rule_based.analysis.segmentation import Block
 from lintel.ai.rule_based.analysis.vocabulary import VOCABULARY, compile_phrases
 from lintel.ai.schemas import HIGH_PRIORITIES, Priority
@@ -15,12 +15,20 @@ _WORDING = {
 }
 _DENIAL = compile_phrases(VOCABULARY["denials"], r"{}(?: \w+){{1,3}}")
 _PART_NAME = compile_phrases(VOCABULARY["part_names"])
+_URGENCY = compile_phrases(VOCABULARY["urgency_ratings"])
+# A small job can be urgent too, so urgency raises the default by one level only.
+_URGENT_PRIORITIES = {Priority.MINOR: Priority.MODERATE, Priority.MODERATE: Priority.MAJOR}
 
 
-def choose_priority(group: Sequence[Block], default: Priority) -> Priority:
+def choose_priority(
+    group: Sequence[Block], default: Priority, color_rating: Priority | None = None
+) -> Priority:
     """Return the priority of the finding whose block and repeats are `group`."""
-    ratings = {rating for label in _list_labels(group) if (rating := parse_rating(label))}
+    labels = list(filter(is_rating, _list_labels(group)))
+    ratings = {color_rating, *map(parse_rating, labels)} - {None}
     wordings = _find_wordings(f"{group[0].title_text}. {get_remark_text(group[0])}")
+    if any(map(_URGENCY.search, labels)):
+        default = _URGENT_PRIORITIES.get(default, default)
     # A passing "minor" or "monitor" must not outrank a rating or hide a serious defect.
     if ratings or default is Priority.SAFETY:
         wordings &= set(HIGH_PRIORITIES)

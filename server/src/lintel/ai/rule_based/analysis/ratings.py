@@ -12,7 +12,13 @@ MAX_LABEL_LENGTH = 60
 _RATINGS = {
     Priority(name): compile_phrases(phrases) for name, phrases in VOCABULARY["ratings"].items()
 }
-_ANY_RATING = compile_phrases(chain(VOCABULARY["neutral_ratings"], *VOCABULARY["ratings"].values()))
+_ANY_RATING = compile_phrases(
+    chain(
+        VOCABULARY["neutral_ratings"],
+        VOCABULARY["urgency_ratings"],
+        *VOCABULARY["ratings"].values(),
+    )
+)
 _FINDING_HEADING = compile_phrases(VOCABULARY["finding_headings"])
 _FILLER_WORDS = set(VOCABULARY["rating_fillers"])
 _RUN_IN_LABEL = re.compile(rf"(.{{3,{MAX_LABEL_LENGTH}}}?)(?::|\]| [-\u2013\u2014]) +(.+)")
@@ -34,9 +40,17 @@ def mentions_rating(text: str) -> bool:
 
 
 def parse_rating(text: str) -> Priority | None:
-    """Return the most urgent priority that `text` names, if `text` is a rating."""
+    """Return the priority of the rating `text`. A mixed one, as "Hazard or repair", has none."""
     if not is_rating(text):
         return None
+    severity = find_severity(text)
+    # An adjective covers both alternatives, as in "Major repair or replacement".
+    parts = text.lower().split(" or ") if severity is Priority.SAFETY else []
+    return None if any(is_rating(part) and not find_severity(part) for part in parts) else severity
+
+
+def find_severity(text: str) -> Priority | None:
+    """Return the most urgent priority that `text` names."""
     return next((priority for priority, pattern in _RATINGS.items() if pattern.search(text)), None)
 
 

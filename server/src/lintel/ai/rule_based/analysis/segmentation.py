@@ -7,7 +7,12 @@ from functools import cached_property
 from lintel.ai.rule_based.analysis.captions import find_captions
 from lintel.ai.rule_based.analysis.check_marks import read_check_marks
 from lintel.ai.rule_based.analysis.headings import FIELD_LABEL
-from lintel.ai.rule_based.analysis.paragraphs import Paragraph, build_paragraphs, ends_sentence
+from lintel.ai.rule_based.analysis.paragraphs import (
+    Paragraph,
+    build_paragraphs,
+    ends_sentence,
+    is_mid_sentence,
+)
 from lintel.ai.rule_based.analysis.ratings import split_label
 from lintel.ai.rule_based.analysis.sections import build_sections
 from lintel.ai.rule_based.analysis.sentences import (
@@ -119,7 +124,8 @@ def _continues_block(previous: Block, block: Block) -> bool:
         return paragraph.marker_shape != opening.marker_shape and _is_subitem(previous, block)
     if block.label and block.label == previous.label:
         return False
-    return _elaborates_block(previous, block) or paragraph.text[0].islower() or _is_follow_up(block)
+    is_continuation = is_mid_sentence(paragraph.text, opening=opening.text)
+    return _elaborates_block(previous, block) or is_continuation or _is_follow_up(block)
 
 
 def _list_new_headings(previous: Block, block: Block) -> list[str]:

@@ -17,6 +17,7 @@ from lintel.ai.rule_based.analysis.vocabulary import (
     VOCABULARY,
     compile_phrases,
     get_word_class,
+    replace_defect_names,
     split_words,
 )
 
@@ -59,7 +60,7 @@ class Sentence:
         return self.probabilities[SentenceKind.DEFECT]
 
     def get_probability(self, *kinds: SentenceKind) -> float:
-        return sum(self.probabilities[kind] for kind in kinds)
+        return sum(map(self.probabilities.__getitem__, kinds))
 
 
 def split_sentences(text: str) -> list[str]:
@@ -105,10 +106,11 @@ def _load_examples(kind: SentenceKind) -> list[str]:
 
 def _extract_features(text: str) -> list[str]:
     """Return stems, word classes, their adjacent pairs, and the classes that a negation covers."""
-    words = split_words(FILLER_PHRASE.sub("", text).replace("and/or", "and"))
+    text = replace_defect_names(FILLER_PHRASE.sub("", text))
+    words = split_words(text.replace("and/or", "and"))
     tokens = [get_word_class(word) or word for word in words]
     features = [
-        f"stem={stem_word(word)}" for word in words if get_word_class(word) not in NOUN_CLASSES
+        f"stem={stem_word(word)}" for word in set(words) if get_word_class(word) not in NOUN_CLASSES
     ]
     features += [f"{first} {second}" for first, second in pairwise(["^", *tokens, "$"])]
     negation_end = -1

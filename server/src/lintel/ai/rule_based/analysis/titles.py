@@ -6,6 +6,7 @@ import textwrap
 from lintel.ai.catalog.language import read_toml
 from lintel.ai.rule_based.analysis.fields import find_statement
 from lintel.ai.rule_based.analysis.ratings import is_rating, split_label
+from lintel.ai.rule_based.analysis.repairs import find_main_statement
 from lintel.ai.rule_based.analysis.segmentation import Block
 from lintel.ai.rule_based.analysis.sentences import FILLER_PHRASE
 from lintel.ai.rule_based.analysis.vocabulary import (
@@ -23,6 +24,7 @@ MAX_LABEL_WORD_COUNT = 6
 MAX_SUBJECT_LENGTH = 26
 MIN_HEADLINE_WORD_COUNT = 2
 MAX_FRAGMENT_WORD_COUNT = 3
+MIN_CONFIDENCE_OVER_LONG_HEADLINE = 0.4
 MIN_CONFIDENCE_OVER_FRAGMENT = 0.8
 
 _PHRASES = read_toml(DATA_DIRECTORY / "titles.toml")
@@ -47,9 +49,13 @@ def build_title(block: Block, catalog_title: str, *, confidence: float) -> str:
     if block.title:
         headline = ": ".join(_split_heading(block.title.text)[-2:])
     else:
-        headline = _shorten_sentence(find_statement(block)[:MAX_SENTENCE_LENGTH])
+        headline = _shorten_sentence(find_main_statement(block)[:MAX_SENTENCE_LENGTH])
     # The catalog's title asserts a defect, which would overstate a mere recommendation.
-    if len(headline) > MAX_HEADLINE_LENGTH and confidence > 0 and block.has_defect_sentence:
+    if (
+        len(headline) > MAX_HEADLINE_LENGTH
+        and confidence >= MIN_CONFIDENCE_OVER_LONG_HEADLINE
+        and block.has_defect_sentence
+    ):
         return catalog_title
     headline = textwrap.shorten(headline or block.text, MAX_HEADLINE_LENGTH, placeholder="\u2026")
     if _is_vague(headline) and (subject := _find_subject(block)) and subject not in headline:
@@ -66,10 +72,12 @@ def _shorten_sentence(sentence: str) -> str:
     text = next(iter(_list_prefixes(text, _CLAUSE_START)), text)
     text = _REPLACED_PHRASE.sub(lambda match: _REPLACEMENTS.get(match[0].lower(), ""), text)
     text = _DANGLING_END.sub("", " ".join(text.split()).replace(" ,", ","))
+    if len(text) <= MAX_HEADLINE_LENGTH:
+        return text
     # Without a known defect word there is no telling which part a cut would lose.
     phrases = _list_prefixes(text, _PHRASE_START) if _states_defect(text) else []
     clauses = [item for item in _list_prefixes(text, _COMMA) if len(item) >= MIN_CLAUSE_LENGTH]
-    candidates = reversed([*phrases, *clauses, text])
+    candidates = reversed([*phrases, *clauses])
     return next((item for item in candidates if len(item) <= MAX_HEADLINE_LENGTH), text)
 
 

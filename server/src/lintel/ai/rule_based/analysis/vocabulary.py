@@ -28,6 +28,14 @@ def compile_phrases(phrases: Iterable[str], template: str = "{}") -> re.Pattern[
     return re.compile(template.format(pattern), re.IGNORECASE)
 
 
+_DEFECT_NAME = compile_phrases(VOCABULARY["defect_names"])
+
+
+def replace_defect_names(text: str) -> str:
+    """Replace a name such as "double tapped" by a word of the defect class."""
+    return _DEFECT_NAME.sub("defective", text)
+
+
 def split_words(text: str) -> list[str]:
     return _WORD.findall(text.lower().replace("\N{RIGHT SINGLE QUOTATION MARK}", "'"))
 
@@ -39,4 +47,9 @@ def get_word_class(word: str) -> str | None:
 
 
 def has_word_class(text: str, *word_classes: str) -> bool:
-    return not set(word_classes).isdisjoint(map(get_word_class, split_words(text)))
+    return not _find_word_classes(text).isdisjoint(word_classes)
+
+
+@lru_cache(maxsize=1024)
+def _find_word_classes(text: str) -> frozenset[str | None]:
+    return frozenset(map(get_word_class, split_words(replace_defect_names(text))))
