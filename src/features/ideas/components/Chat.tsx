@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { type ScrollView, View } from 'react-native';
+import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 import {
   NeedsConnection,
   ScrollContent,
@@ -58,6 +58,13 @@ export function Chat({
     (draft !== '' || unsentText !== undefined) && !save.isRunning,
   );
 
+  const isEmpty = messages.length === 0 && unsentText === undefined;
+
+  function scrollToLatestMessage({ nativeEvent }: LayoutChangeEvent): void {
+    const y = isEmpty ? 0 : nativeEvent.layout.y - REPLY_TOP_INSET;
+    scrollView.current?.scrollTo({ y: Math.max(0, y) });
+  }
+
   const footer = (
     <>
       {!isOnline && <NeedsConnection />}
@@ -75,18 +82,9 @@ export function Chat({
   return (
     <StackScreen footer={footer}>
       <ScrollContent ref={scrollView} keyboardDismissMode="on-drag">
-        {messages.length === 0 && unsentText === undefined && (
-          <Starters onSelect={isOnline ? sendMessage : undefined} />
-        )}
+        {isEmpty && <Starters onSelect={isOnline ? sendMessage : undefined} />}
         <MessageList messages={messages.slice(0, -1)} />
-        <View
-          onLayout={({ nativeEvent }) =>
-            scrollView.current?.scrollTo({
-              y: Math.max(0, nativeEvent.layout.y - REPLY_TOP_INSET),
-            })
-          }
-          className="gap-3"
-        >
+        <View onLayout={scrollToLatestMessage} className="gap-3">
           <MessageList messages={messages.slice(-1)} />
           {unsentText !== undefined && (
             <UnsentMessage text={unsentText} chat={chat} />

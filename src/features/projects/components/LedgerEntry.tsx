@@ -37,14 +37,16 @@ export const LedgerEntry = memo(function LedgerEntryCard({
         }
         className="gap-2"
       >
-        <View className="flex-row items-start gap-3">
-          <View className="flex-1">
-            <Text variant="cardTitle">{project.title}</Text>
-            <Text variant="detail" tone="neutral">
-              {joinDetails(homeName, detail)}
+        <View>
+          <View className="flex-row items-start gap-3">
+            <Text variant="cardTitle" className="flex-1">
+              {project.title}
             </Text>
+            <Badge label={label} tone={tone} />
           </View>
-          <Badge label={label} tone={tone} />
+          <Text variant="detail" tone="neutral">
+            {joinDetails(homeName, detail)}
+          </Text>
         </View>
         <SplitRow>
           <Text variant="detail" tone="neutral" isAmount>

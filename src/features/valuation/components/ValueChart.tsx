@@ -11,7 +11,7 @@ import {
 } from '../domain/chart';
 
 const HEIGHT = 108;
-const AXIS_WIDTH = 48;
+const AXIS_WIDTH = 52;
 /** Leaves room for the marker and for half of a tick label. */
 const PADDING = 8;
 
@@ -127,7 +127,7 @@ export function ValueChart({
           </View>
         ))}
       </View>
-      <SplitRow className="pl-12">
+      <SplitRow className="pl-[52px]">
         {axisLabels.length === 1 && <View />}
         {axisLabels.map((label, index) => (
           <Text key={index} variant="caption" tone="neutral">
