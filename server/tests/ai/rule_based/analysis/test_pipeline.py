@@ -76,3 +76,15 @@ def test_notes_without_capitals_or_periods_give_a_finding_per_line():
     titles = [finding.title for finding in extract_findings(pages)]
 
     assert titles == ["Gutters clogged", "Gas smell near furnace"]
+
+
+def test_document_about_another_subject_has_no_findings():
+    pages = build_pages("Two directors were missing from the meeting.")
+
+    assert extract_findings(pages) == []
+
+
+def test_hazard_is_kept_in_a_document_that_names_no_part_of_a_home():
+    [finding] = extract_findings(build_pages("There is a strong smell of gas."))
+
+    assert finding.priority == "safety"

@@ -8,6 +8,7 @@ from lintel.ai.rule_based.analysis.color_legend import read_color_ratings
 from lintel.ai.rule_based.analysis.description import describe_finding
 from lintel.ai.rule_based.analysis.merging import merge_repeats
 from lintel.ai.rule_based.analysis.narratives import split_narratives
+from lintel.ai.rule_based.analysis.relevance import is_about_home
 from lintel.ai.rule_based.analysis.segmentation import segment_pages
 from lintel.ai.rule_based.analysis.sentences import train_classifier
 from lintel.ai.schemas import FindingDraft
@@ -19,7 +20,8 @@ def extract_findings(pages: Sequence[Page]) -> list[FindingDraft]:
     blocks = segment_pages(drop_running_headers(pages))
     groups = merge_repeats(split_narratives(select_findings(blocks)))
     color_ratings = read_color_ratings(blocks, [group[0] for group in groups])
-    return [describe_finding(group, color_ratings.get(group[0])) for group in groups]
+    findings = [describe_finding(group, color_ratings.get(group[0])) for group in groups]
+    return findings if is_about_home(pages, findings) else []
 
 
 def preload_analysis() -> None:
