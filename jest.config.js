@@ -14,5 +14,5 @@ module.exports = {
     'node_modules/(?!@?react-native|@react-navigation|@shopify|lucide|uuid)',
   ],
   // Without a cache, the first test of a file also transforms React Native.
-  testTimeout: 60_000,
+  testTimeout: 120_000,
 };

@@ -63,7 +63,7 @@ describe('Ledger', () => {
     await openLedger();
 
     expect(getButton('Deck')).toHaveTextContent(
-      /Main house.*Planned.*\$4,000 – \$9,000.*\$1,200 spent/,
+      /Planned.*Main house.*\$4,000 – \$9,000.*\$1,200 spent/,
     );
     expect(screen.getByText(DISCLAIMER)).toBeVisible();
   });
