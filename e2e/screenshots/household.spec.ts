@@ -72,7 +72,7 @@ test('documents', async ({ phone, captureLoaded, captureRequest }) => {
 test('ledger', async ({ phone, capture, captureLoaded }) => {
   await phone.openTab('Ledger');
   await captureLoaded('ledger');
-  await phone.pressButtons(/In Progress Est/);
+  await phone.pressButtons(/^Kitchen refresh/);
   await captureLoaded('project');
   await phone.getText(/^Created/).scrollIntoViewIfNeeded();
   await capture('project-history');
@@ -141,7 +141,7 @@ test('200% text', async ({ phone, page, capture }) => {
   await capture('large-text-findings');
   await phone.openTab('Ledger');
   await capture('large-text-ledger');
-  await phone.pressButtons(/Planned Est/);
+  await phone.pressButtons(/^Missing shingles/);
   await capture('large-text-project');
   await phone.pressButtons('Add expense');
   await capture('large-text-expense-form');
